@@ -1,0 +1,11 @@
+export function createFakeCrashReporter() {
+  const recordedErrors = [];
+
+  return {
+    recordError(error) {
+      recordedErrors.push(error);
+    },
+
+    recordedErrors,
+  };
+}

@@ -1,0 +1,14 @@
+export function createFakeHaptics() {
+  const playedEffects = [];
+
+  return {
+    playSuccess() {
+      playedEffects.push('success');
+    },
+    playSelection() {
+      playedEffects.push('selection');
+    },
+
+    playedEffects,
+  };
+}
