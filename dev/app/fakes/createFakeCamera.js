@@ -25,6 +25,10 @@ export function createFakeCamera() {
           resolveRecording = resolve;
         }),
     },
+    getPermissions: () => ({
+      camera: permissions.camera.status,
+      microphone: permissions.microphone.status,
+    }),
     getPermissionRequestCount: (device) => permissions[device].requestCount,
     setPermission(device, status) {
       permissions[device].status = status;

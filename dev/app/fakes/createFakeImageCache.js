@@ -1,16 +1,17 @@
 export function createFakeImageCache(network) {
-  const imageCache = {
+  const cachedUrls = [];
+
+  return {
     async prefetchImage({ uri }) {
-      if (network.isOnline() && !imageCache.cachedUrls.includes(uri)) {
-        imageCache.cachedUrls.push(uri);
+      if (network.isOnline() && !cachedUrls.includes(uri)) {
+        cachedUrls.push(uri);
       }
-      return imageCache.cachedUrls.includes(uri);
+      return cachedUrls.includes(uri);
     },
     async clearImages() {
-      imageCache.cachedUrls = [];
+      cachedUrls.length = 0;
     },
 
-    cachedUrls: [],
+    cachedUrls,
   };
-  return imageCache;
 }

@@ -29,6 +29,7 @@ export function createFakeNotificationSettings(platform) {
     openedSettings,
     isKindAllowed: (kind) =>
       isAuthorized() && !(kind === 'reminder' && isReminderChannelBlocked),
+    getPermission: () => permission.status,
     getPermissionRequestCount: () => permission.requestCount,
     /** @param {import('../../../src/services/types').PermissionStatus} status */
     setPermission(status) {

@@ -133,6 +133,10 @@ export function createFakeNotifications({ clock, appState, platform }) {
     getScheduled,
     getDisplayed,
     getChannelLabels: () => channelLabels,
+    restoreNotifications({ scheduled, displayed }) {
+      scheduled.forEach((entry) => scheduledById.set(entry.id, entry));
+      displayed.forEach((entry) => displayedById.set(entry.id, entry));
+    },
     deliverDueNotifications,
     setDeliveryDelay(delayMs) {
       deliveryDelayMs = delayMs;
