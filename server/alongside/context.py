@@ -1,0 +1,49 @@
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+import structlog
+from kombu.exceptions import OperationalError as BrokerError
+from redis import RedisError
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker
+
+from alongside.commit_effects import get_commit_effects
+from alongside.gateways.factory import Gateways
+from alongside.settings import Settings
+
+logger = structlog.get_logger()
+
+
+class AppContext:
+    """The settings, gateways and database of one API or worker process."""
+
+    def __init__(self, settings: Settings, gateways: Gateways, engine: AsyncEngine) -> None:
+        self.settings = settings
+        self.gateways = gateways
+        self.engine = engine
+        self._session_factory = async_sessionmaker(engine, expire_on_commit=False)
+        # Unlike the pool's own queue, a semaphore admits waiters in order of arrival.
+        self._transaction_semaphore = asyncio.Semaphore(settings.database_pool_size)
+
+    @asynccontextmanager
+    async def open_session(self) -> AsyncIterator[AsyncSession]:
+        """Yield a session that commits on exit. The caller sends its commit effects."""
+        async with self._transaction_semaphore, self._session_factory.begin() as session:
+            yield session
+
+    @asynccontextmanager
+    async def open_transaction(self) -> AsyncIterator[AsyncSession]:
+        """Yield a session that commits on exit, and then sends its commit effects."""
+        async with self.open_session() as session:
+            yield session
+        await self.send_commit_effects(session)
+
+    async def send_commit_effects(self, session: AsyncSession) -> None:
+        """Best effort: the sweep finds unsubmitted jobs, and the app refetches on reconnect."""
+        effects = get_commit_effects(session)
+        try:
+            for update in effects.live_updates:
+                await self.gateways.live_update_bus.publish_update(update)
+            await self.gateways.job_queue.submit_jobs(effects.job_ids)
+        except (RedisError, BrokerError) as error:
+            logger.warning("commit_effects_not_sent", error_type=type(error).__name__)

@@ -1,0 +1,43 @@
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import and_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from alongside.errors import ErrorCode, ForbiddenError
+from alongside.models.team import Membership, MembershipStatus, Role, Team
+
+# The one definition of who may read a team, for queries that join Membership and Team.
+GRANTS_TEAM_ACCESS = and_(Membership.status == MembershipStatus.ACTIVE, ~Team.archived)
+
+ROLE_ERROR_CODES = {
+    Role.GOER: ErrorCode.GOER_ROLE_REQUIRED,
+    Role.SENDER: ErrorCode.SENDER_ROLE_REQUIRED,
+}
+
+
+@dataclass(frozen=True)
+class TeamAccess:
+    team_id: UUID
+    user_id: UUID
+    role: Role
+    goer_user_id: UUID
+
+
+async def require_team_access(
+    session: AsyncSession, user_id: UUID, team_id: UUID, role: Role
+) -> TeamAccess:
+    """Raise ForbiddenError unless the user holds `role`. An unknown `team_id` reads the same."""
+    result = await session.execute(
+        select(Membership.role, Team.goer_user_id)
+        .join(Team)
+        .where(Membership.user_id == user_id, Membership.team_id == team_id, GRANTS_TEAM_ACCESS)
+    )
+    row = result.first()
+    if row is None:
+        raise ForbiddenError(
+            ErrorCode.MEMBERSHIP_NOT_ACTIVE, f"no active membership in team_id={team_id}"
+        )
+    if row.role != role:
+        raise ForbiddenError(ROLE_ERROR_CODES[role], f"role={row.role} but role={role} is required")
+    return TeamAccess(team_id, user_id, row.role, row.goer_user_id)

@@ -1,0 +1,46 @@
+from pathlib import Path
+from typing import Annotated, Literal
+
+from pydantic import AfterValidator, Field, SecretStr
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+Origin = Annotated[
+    str, Field(pattern=r"^https?://[^/]+/?$"), AfterValidator(lambda url: url.rstrip("/"))
+]
+
+
+class Settings(BaseSettings):
+    """Each field is read from the environment variable of the same name in upper case."""
+
+    model_config = SettingsConfigDict(hide_input_in_errors=True, env_ignore_empty=True)
+
+    database_url: str
+    database_pool_size: int = Field(default=10, ge=1)
+    redis_url: str
+    # Separates deployments that share a Redis server; pub/sub ignores the database index.
+    redis_key_prefix: str = "alongside"
+    secret_key: SecretStr = Field(min_length=32)
+    public_url: Origin
+    support_email: str
+
+    media_directory: Path
+    team_storage_limit_bytes: int = 5_000_000_000
+
+    smtp_host: str
+    smtp_port: int = 587
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+    mail_from: str
+
+    ios_bundle_id: str = "app.alongside.mobile"
+    android_package: str = "app.alongside.mobile"
+    android_certificate_sha256: str | None = None
+    app_store_url: str | None = None
+    play_store_url: str | None = None
+
+    google_client_id: str | None = None
+    apple_client_id: str | None = None
+    apple_team_id: str | None = None
+    apple_key_id: str | None = None
+    apple_private_key: SecretStr | None = None
