@@ -1,0 +1,70 @@
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, exists, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from alongside.errors import ErrorCode, InvalidInputError, NotFoundError
+from alongside.memberships.access import GRANTS_TEAM_ACCESS
+from alongside.models.media import Media, MediaPurpose, MediaType
+from alongside.models.story import Story, StoryStatus
+from alongside.models.team import Membership, Team
+from alongside.models.user import User
+
+STORY_REFERENCES_MEDIA = or_(Story.cover_key == Media.key, Story.media_key == Media.key)
+
+
+async def require_own_media(
+    session: AsyncSession, user_id: UUID, key: UUID, purpose: MediaPurpose
+) -> Media:
+    """Return the user's upload, locked so that cleanup cannot delete it before the commit."""
+    media = await session.scalar(
+        select(Media)
+        .filter_by(key=key, uploader_user_id=user_id, purpose=purpose)
+        .with_for_update(read=True, key_share=True)
+    )
+    if media is None:
+        raise InvalidInputError(
+            ErrorCode.MEDIA_NOT_FOUND, f"key={key} is not the caller's upload for purpose={purpose}"
+        )
+    return media
+
+
+def build_read_condition(user_id: UUID) -> ColumnElement[bool]:
+    is_active_member = (
+        Membership.team_id == Team.id,
+        Membership.user_id == user_id,
+        GRANTS_TEAM_ACCESS,
+    )
+    is_in_readable_story = exists().where(
+        STORY_REFERENCES_MEDIA,
+        Story.status == StoryStatus.PUBLISHED,
+        Story.team_id == Team.id,
+        *is_active_member,
+    )
+    is_avatar_of_own_goer = exists().where(
+        User.avatar_key == Media.key, Team.goer_user_id == User.id, *is_active_member
+    )
+    # Any status, because the goer's member list and activity include pending and former senders.
+    is_avatar_of_own_sender = exists().where(
+        User.avatar_key == Media.key,
+        User.deletion_requested_at.is_(None),
+        Membership.user_id == User.id,
+        Membership.team_id == Team.id,
+        Team.goer_user_id == user_id,
+    )
+    return or_(
+        Media.uploader_user_id == user_id,
+        is_in_readable_story,
+        is_avatar_of_own_goer,
+        is_avatar_of_own_sender,
+    )
+
+
+async def require_readable_media(session: AsyncSession, user_id: UUID, key: UUID) -> MediaType:
+    """Raise NotFoundError unless the user may read `key`. An unknown `key` reads the same."""
+    media_type = await session.scalar(
+        select(Media.media_type).where(Media.key == key, build_read_condition(user_id))
+    )
+    if media_type is None:
+        raise NotFoundError(ErrorCode.MEDIA_NOT_FOUND, f"key={key} is unknown or not readable")
+    return media_type
