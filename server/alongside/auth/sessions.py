@@ -3,11 +3,14 @@ from datetime import timedelta
 from uuid import UUID
 
 import jwt
-from sqlalchemy import select, update
+from sqlalchemy import ColumnElement, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from alongside.clock import get_current_time
+from alongside.commit_effects import queue_live_update
+from alongside.context import AppContext
 from alongside.errors import ErrorCode, UnauthorizedError
+from alongside.gateways.live_update_bus import Topic
 from alongside.models.user import UserSession
 from alongside.settings import Settings
 from alongside.signed_tokens import decode_token, encode_token
@@ -57,3 +60,18 @@ async def authenticate_token(
             .values(expires_at=now + SESSION_LIFETIME)
         )
     return AuthenticatedUser(id=row.user_id, session_id=session_id)
+
+
+async def revoke_sessions(
+    session: AsyncSession, user_id: UUID, *conditions: ColumnElement[bool]
+) -> None:
+    """Delete the user's sessions that meet `conditions`, with their push tokens and WebSockets."""
+    await session.execute(delete(UserSession).where(UserSession.user_id == user_id, *conditions))
+    queue_live_update(session, Topic.SESSIONS, [user_id])
+
+
+async def delete_expired_sessions(context: AppContext) -> None:
+    async with context.open_transaction() as session:
+        await session.execute(
+            delete(UserSession).where(UserSession.expires_at <= get_current_time())
+        )

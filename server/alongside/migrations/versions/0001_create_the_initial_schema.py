@@ -224,12 +224,16 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_reports")),
-    )
-    op.create_index(
-        op.f("ix_reports_reporter_user_id"),
-        "reports",
-        ["reporter_user_id"],
-        unique=False,
+        sa.UniqueConstraint(
+            "reporter_user_id",
+            "prayer_event_id",
+            name=op.f("uq_reports_reporter_user_id_prayer_event_id"),
+        ),
+        sa.UniqueConstraint(
+            "reporter_user_id",
+            "story_id",
+            name=op.f("uq_reports_reporter_user_id_story_id"),
+        ),
     )
     op.create_table(
         "stories",
@@ -407,7 +411,6 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_stories_media_key"), table_name="stories")
     op.drop_index(op.f("ix_stories_cover_key"), table_name="stories")
     op.drop_table("stories")
-    op.drop_index(op.f("ix_reports_reporter_user_id"), table_name="reports")
     op.drop_table("reports")
     op.drop_index(op.f("ix_push_tokens_user_id"), table_name="push_tokens")
     op.drop_table("push_tokens")
