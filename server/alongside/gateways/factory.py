@@ -3,6 +3,7 @@ from dataclasses import dataclass
 
 from alongside.gateways.database_push import DatabasePushGateway
 from alongside.gateways.identity import IdentityProvider, create_identity_providers
+from alongside.gateways.invite_rate_limiter import RedisInviteRateLimiter
 from alongside.gateways.job_queue import CeleryJobQueue, JobQueue
 from alongside.gateways.live_update_bus import RedisLiveUpdateBus
 from alongside.gateways.mail import SmtpMailGateway
@@ -14,6 +15,7 @@ from alongside.settings import Settings
 @dataclass(frozen=True)
 class Gateways:
     identity_providers: Mapping[Provider, IdentityProvider]
+    invite_rate_limiter: RedisInviteRateLimiter
     job_queue: JobQueue
     live_update_bus: RedisLiveUpdateBus
     mail: SmtpMailGateway
@@ -23,6 +25,7 @@ class Gateways:
 def create_gateways(settings: Settings) -> Gateways:
     return Gateways(
         identity_providers=create_identity_providers(settings),
+        invite_rate_limiter=RedisInviteRateLimiter(settings),
         job_queue=CeleryJobQueue(settings),
         live_update_bus=RedisLiveUpdateBus(settings),
         mail=SmtpMailGateway(settings),

@@ -1,14 +1,17 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import and_, select
+from sqlalchemy import and_, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from alongside.errors import ErrorCode, ForbiddenError
+from alongside.errors import ErrorCode, ForbiddenError, NotFoundError
 from alongside.models.team import Membership, MembershipStatus, Role, Team
 
 # The one definition of who may read a team, for queries that join Membership and Team.
 GRANTS_TEAM_ACCESS = and_(Membership.status == MembershipStatus.ACTIVE, ~Team.archived)
+
+# The statuses in which a team appears in the user's list.
+CURRENT_STATUSES = (MembershipStatus.ACTIVE, MembershipStatus.PENDING)
 
 ROLE_ERROR_CODES = {
     Role.GOER: ErrorCode.GOER_ROLE_REQUIRED,
@@ -41,3 +44,20 @@ async def require_team_access(
     if row.role != role:
         raise ForbiddenError(ROLE_ERROR_CODES[role], f"role={row.role} but role={role} is required")
     return TeamAccess(team_id, user_id, row.role, row.goer_user_id)
+
+
+async def require_membership_access(
+    session: AsyncSession, user_id: UUID, membership_id: UUID
+) -> Membership:
+    """Return a membership to its own user or its team's goer. To others it does not exist."""
+    membership = await session.scalar(
+        select(Membership)
+        .join(Team)
+        .where(
+            Membership.id == membership_id,
+            or_(Membership.user_id == user_id, and_(Team.goer_user_id == user_id, ~Team.archived)),
+        )
+    )
+    if membership is None:
+        raise NotFoundError(ErrorCode.NOT_FOUND, f"membership_id={membership_id} not found")
+    return membership
