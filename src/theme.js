@@ -4,7 +4,7 @@ const sharedColors = {
   // Text and controls over photos and artwork.
   mediaScrim: '#083344CC',
   onMedia: '#FFFFFF',
-  backdrop: '#04161ECC',
+  backdrop: '#04161EA6',
 };
 
 const light = {
@@ -13,6 +13,7 @@ const light = {
   onPrimary: '#FFFFFF',
   primaryContainer: '#D9EEF1',
   link: '#0B6A86',
+  selection: '#0B6A8699',
   background: '#F2F5F7',
   surface: '#FFFFFF',
   inverseSurface: '#1C2B33',
@@ -34,6 +35,7 @@ const dark = {
   onPrimary: '#06222D',
   primaryContainer: '#173947',
   link: '#6CC7DE',
+  selection: '#6CC7DE99',
   background: '#0A1920',
   surface: '#122731',
   inverseSurface: '#EAF2F5',
@@ -55,6 +57,7 @@ const flow = {
   onPrimary: sharedColors.onAccent,
   primaryContainer: '#083344',
   link: '#FFFFFF',
+  selection: '#F6B04BB3',
   background: '#0B5A73',
   surface: '#1F677E',
   text: '#FFFFFF',
@@ -78,6 +81,15 @@ const walk = {
  * (one-purpose screens) and `walk` (the story walk) are the same in both schemes.
  */
 export const palettes = { light, dark, flow, walk };
+
+/** The palette keys of each tinted container and of the content on it. */
+export const colorPairs = {
+  primary: { foreground: 'primary', background: 'primaryContainer' },
+  accent: { foreground: 'onAccentContainer', background: 'accentContainer' },
+  highlight: { foreground: 'onAccent', background: 'accent' },
+  scrim: { foreground: 'onMedia', background: 'mediaScrim' },
+  error: { foreground: 'error', background: 'errorContainer' },
+};
 
 export const avatarColors = [
   '#FFD98A',
@@ -104,6 +116,7 @@ const capitals = {
 export const textPresets = {
   display: { fontFamily: fontFamilies.display, fontSize: 52, lineHeight: 62 },
   heading: { fontFamily: fontFamilies.light, fontSize: 34, lineHeight: 42 },
+  code: { fontFamily: fontFamilies.semiBold, fontSize: 26, lineHeight: 32 },
   story: { fontFamily: fontFamilies.regular, fontSize: 25, lineHeight: 35 },
   title: { fontFamily: fontFamilies.regular, fontSize: 24, lineHeight: 31 },
   subtitle: { fontFamily: fontFamilies.semiBold, fontSize: 20, lineHeight: 26 },
@@ -130,10 +143,23 @@ export const radii = { field: 14, card: 18, sheet: 26, round: 999 };
 export const sizes = {
   touchTarget: 48,
   button: 52,
+  avatar: 44,
+  smallIcon: 16,
   icon: 20,
+  largeIcon: 24,
   maxContentWidth: 560,
+};
+
+/** Fills a phone's width, and is a centred column on a tablet. */
+export const contentColumn = {
+  alignSelf: 'center',
+  maxWidth: sizes.maxContentWidth,
+  width: '100%',
 };
 
 export const durationsMs = { short: 150, medium: 220, long: 300 };
 
-export const shadows = { card: '0 2px 10px #0833441A' };
+export const shadows = {
+  card: '0 2px 10px #0833441A',
+  toast: '0 6px 20px #04161E47',
+};

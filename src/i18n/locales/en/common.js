@@ -1,1 +1,40 @@
-export const common = {};
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  dismiss: 'Dismiss',
+  done: 'Done',
+  loading: 'Loading',
+  offline: 'Offline',
+  retry: 'Retry',
+  save: 'Save',
+  loadErrorTitle: "This didn't load",
+  characterCount: '{{characterCount}} / {{maxLength}}',
+  tooLong_one: 'This is too long. Remove {{count}} character.',
+  tooLong_other: 'This is too long. Remove {{count}} characters.',
+  account: 'Account',
+  appName: 'Alongside',
+  signInAgain: 'Sign in again',
+  tabs: {
+    Covers: 'Covers',
+    Stretches: 'Stretches',
+    TeamHome: 'My team',
+    PrayerActivity: 'Prayers',
+    Settings: 'Settings',
+  },
+  dates: {
+    yesterday: 'Yesterday',
+    today: 'Today',
+    tomorrow: 'Tomorrow',
+    // Format strings of moment.
+    patterns: {
+      full: 'dddd, MMMM D',
+      withYear: 'MMMM D, YYYY',
+      long: 'MMMM D',
+      short: 'MMM D',
+      weekday: 'dddd',
+      shortWeekday: 'ddd',
+      dayOfMonth: 'D',
+    },
+  },
+};

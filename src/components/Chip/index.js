@@ -1,0 +1,31 @@
+import { View } from 'react-native';
+
+import { PressableArea } from '../PressableArea';
+import { Text } from '../Text';
+
+import { useStyles } from './styles';
+
+/** One option of a single-choice group. */
+export function Chip({ label, isSelected = false, style, ...pressableProps }) {
+  const styles = useStyles();
+
+  return (
+    <PressableArea
+      role="radio"
+      aria-label={label}
+      aria-checked={isSelected}
+      style={[styles.touchTarget, style]}
+      {...pressableProps}
+    >
+      <View style={[styles.pill, isSelected && styles.selected]}>
+        <Text
+          preset="captionStrong"
+          color={isSelected ? 'onPrimary' : 'text'}
+          align="center"
+        >
+          {label}
+        </Text>
+      </View>
+    </PressableArea>
+  );
+}

@@ -1,0 +1,64 @@
+import { useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+} from 'react-native-keyboard-controller';
+
+import { sizes, spacing } from '../../theme';
+
+import { Footer } from './Footer';
+import { useStyles } from './styles';
+
+// The window height, at a font scale of 1, below which a pinned footer hides too much content.
+const MIN_HEIGHT_FOR_PINNED_FOOTER = 580;
+// Keeps the hint or error under the focused field visible.
+const FIELD_MESSAGE_HEIGHT = 48;
+
+export function ScrollingBody({
+  hero,
+  footer,
+  children,
+  isCentered = false,
+  refreshControl,
+  bottomInset,
+}) {
+  const styles = useStyles();
+  const { height, fontScale } = useWindowDimensions();
+  const [footerHeight, setFooterHeight] = useState(sizes.button);
+  const isFooterPinned = height / fontScale >= MIN_HEIGHT_FOR_PINNED_FOOTER;
+  const footerElement = footer && (
+    <Footer bottomInset={bottomInset}>{footer}</Footer>
+  );
+
+  return (
+    <>
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + FIELD_MESSAGE_HEIGHT}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refreshControl}
+        contentContainerStyle={[
+          styles.scrollContent,
+          !footer && { paddingBottom: bottomInset },
+        ]}
+        style={styles.body}
+      >
+        {hero}
+        <View style={[styles.content, isCentered && styles.centered]}>
+          {children}
+        </View>
+        {!isFooterPinned && footerElement}
+      </KeyboardAwareScrollView>
+      {footer && isFooterPinned && (
+        <KeyboardStickyView
+          offset={{ opened: Math.max(bottomInset - spacing.sm, 0) }}
+          onLayout={({ nativeEvent }) =>
+            setFooterHeight(nativeEvent.layout.height - bottomInset)
+          }
+        >
+          {footerElement}
+        </KeyboardStickyView>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import { useState } from 'react';
+import { Modal } from 'react-native';
+
+import { ToneProvider } from '../ToneProvider';
+
+import { createModalQueue, ModalQueueContext } from './modalQueue';
+import { SheetContent } from './SheetContent';
+import { SheetPanel } from './SheetPanel';
+import { useModalVisibility } from './useModalVisibility';
+
+/**
+ * A modal bottom sheet. Keep it mounted and toggle `isOpen`. `onClose` is the user's request to
+ * close it; `onClosed` runs once it is gone, when a native picker can be presented.
+ */
+export function Sheet({ isOpen, title, onClose, onClosed, children }) {
+  const isVisible = useModalVisibility(Boolean(isOpen), onClosed);
+  const [childQueue] = useState(createModalQueue);
+  const requestClose = () => onClose();
+
+  return (
+    <Modal
+      aria-label={title}
+      visible={isVisible}
+      onRequestClose={requestClose}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+    >
+      <ModalQueueContext value={childQueue}>
+        <ToneProvider tone="system">
+          <SheetPanel isOpen={isOpen} onClose={requestClose}>
+            <SheetContent isOpen={isOpen} title={title}>
+              {children}
+            </SheetContent>
+          </SheetPanel>
+        </ToneProvider>
+      </ModalQueueContext>
+    </Modal>
+  );
+}
