@@ -30,7 +30,6 @@ function createPlatformProject(platform, directoryPattern) {
     testMatch: [`<rootDir>/src/${directoryPattern}/**/*.test.js`],
     resolver: 'react-native-worklets/jest/resolver',
     transform: {
-      '\\.svg$': '<rootDir>/testUtils/svgTransformer.js',
       '\\.mjs$': transform['\\.[jt]sx?$'],
     },
     setupFiles: ['react-native-gesture-handler/jestSetup'],

@@ -1,5 +1,3 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
-const { addSvgTransformer } = require('./bin/addSvgTransformer');
-
-module.exports = addSvgTransformer(getDefaultConfig(__dirname));
+module.exports = getDefaultConfig(__dirname);
