@@ -1,40 +1,62 @@
-"""JSON logs, one object per line, for structlog and for every library that uses `logging`."""
+"""JSON logs, one object per line, for structlog and for every library that uses `logging`.
+
+Exception messages are never logged, because they can quote a note, a name or an email address.
+"""
 
 import logging
 import traceback
 
 import structlog
-from structlog.typing import ExcInfo, Processor
+from structlog.typing import EventDict, ExcInfo, WrappedLogger
 
 # Below WARNING these log client addresses, query strings or request URLs.
-QUIET_LOGGER_NAMES = ("uvicorn", "uvicorn.access", "uvicorn.error", "httpx")
+RESTRICTED_LOGGER_NAMES = ("uvicorn", "uvicorn.access", "uvicorn.error", "httpx")
+# Exception attributes that identify a failure and cannot hold user data.
+LOGGED_ERROR_ATTRIBUTES = ("errno", "sqlstate", "constraint_name")
 
 
-def format_exception_without_message(exc_info: ExcInfo) -> str:
-    """Format the type and stack of each chained exception. A message can quote user data."""
-    sections = []
-    summary: traceback.TracebackException | None = traceback.TracebackException(*exc_info)
+def format_exception_stack(error: BaseException) -> str:
+    attributes = "".join(
+        f" {name}={value}"
+        for name in LOGGED_ERROR_ATTRIBUTES
+        if (value := getattr(error, name, None))
+    )
+    stack = "".join(traceback.format_tb(error.__traceback__))
+    return f"{type(error).__module__}.{type(error).__qualname__}{attributes}\n{stack}"
+
+
+def format_exception_chain(exc_info: ExcInfo) -> str:
+    errors: list[BaseException] = []
     error: BaseException | None = exc_info[1]
-    while summary is not None and error is not None:
-        error_type = type(error)
-        stack = "".join(summary.stack.format())
-        sections.append(f"{error_type.__module__}.{error_type.__qualname__}\n{stack}")
-        summary = summary.__cause__ or summary.__context__
+    while error is not None and error not in errors:
+        errors.append(error)
         error = error.__cause__ or error.__context__
-    return "Caused by ".join(sections)
+    return "Caused by ".join(map(format_exception_stack, errors))
+
+
+def remove_interpolated_exception(
+    logger: WrappedLogger, method_name: str, event_dict: EventDict
+) -> EventDict:
+    """Celery interpolates the exception into its log message, and asyncio appends it as a line."""
+    record: logging.LogRecord = event_dict["_record"]
+    if "exc_info" in event_dict:
+        event_dict["event"] = str(record.msg).partition("\n")[0]
+    return event_dict
 
 
 def create_log_formatter() -> logging.Formatter:
-    processors: list[Processor] = [
-        structlog.contextvars.merge_contextvars,
-        structlog.stdlib.add_log_level,
-        structlog.stdlib.add_logger_name,
-        structlog.processors.TimeStamper(fmt="iso"),
-        structlog.processors.ExceptionRenderer(format_exception_without_message),
-        structlog.stdlib.ProcessorFormatter.remove_processors_meta,
-        structlog.processors.JSONRenderer(),
-    ]
-    return structlog.stdlib.ProcessorFormatter(processors=processors)
+    return structlog.stdlib.ProcessorFormatter(
+        foreign_pre_chain=[remove_interpolated_exception],
+        processors=[
+            structlog.contextvars.merge_contextvars,
+            structlog.stdlib.add_log_level,
+            structlog.stdlib.add_logger_name,
+            structlog.processors.TimeStamper(fmt="iso"),
+            structlog.processors.ExceptionRenderer(format_exception_chain),
+            structlog.stdlib.ProcessorFormatter.remove_processors_meta,
+            structlog.processors.JSONRenderer(),
+        ],
+    )
 
 
 def configure_logging(level: int = logging.INFO) -> None:
@@ -48,7 +70,7 @@ def configure_logging(level: int = logging.INFO) -> None:
     handler.setFormatter(create_log_formatter())
     logging.basicConfig(level=level, handlers=[handler], force=True)
     logging.captureWarnings(True)
-    for logger_name in QUIET_LOGGER_NAMES:
+    for logger_name in RESTRICTED_LOGGER_NAMES:
         library_logger = logging.getLogger(logger_name)
         library_logger.setLevel(logging.WARNING)
         # uvicorn installs its own plain-text handlers, which print exception messages.

@@ -1,7 +1,7 @@
 from pathlib import Path
 from typing import Annotated, Literal
 
-from pydantic import AfterValidator, Field, SecretStr
+from pydantic import AfterValidator, Field, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 Origin = Annotated[
@@ -44,3 +44,12 @@ class Settings(BaseSettings):
     apple_team_id: str | None = None
     apple_key_id: str | None = None
     apple_private_key: SecretStr | None = None
+
+
+def load_settings() -> Settings:
+    """Read the environment, or exit with one line that names each missing or invalid variable."""
+    try:
+        return Settings()
+    except ValidationError as error:
+        problems = [f"{str(item['loc'][0]).upper()} ({item['msg']})" for item in error.errors()]
+        raise SystemExit(f"Invalid environment variables: {', '.join(problems)}") from None

@@ -1,11 +1,9 @@
-from collections.abc import AsyncIterator
-from contextlib import asynccontextmanager
+from collections.abc import Callable
 from enum import StrEnum, auto
 from uuid import UUID
 
 from pydantic import BaseModel
 from redis.asyncio import Redis
-from redis.asyncio.client import PubSub
 
 from alongside.settings import Settings
 
@@ -44,11 +42,17 @@ class RedisLiveUpdateBus:
     async def publish_update(self, update: LiveUpdate) -> None:
         await self._redis.publish(self._channel, update.model_dump_json())
 
-    @asynccontextmanager
-    async def open_subscription(self) -> AsyncIterator[PubSub]:
-        async with self._redis.pubsub(ignore_subscribe_messages=True) as subscription:
+    async def receive_updates(
+        self, on_subscribed: Callable[[], None], on_update: Callable[[LiveUpdate], None]
+    ) -> None:
+        """Run until the connection fails. `on_subscribed` also follows a silent reconnection."""
+        async with self._redis.pubsub() as subscription:
             await subscription.subscribe(self._channel)
-            yield subscription
+            async for message in subscription.listen():
+                if message["type"] == "subscribe":
+                    on_subscribed()
+                else:
+                    on_update(LiveUpdate.model_validate_json(message["data"]))
 
     async def check_connection(self) -> None:
         await self._redis.ping()

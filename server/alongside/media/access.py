@@ -5,12 +5,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from alongside.errors import ErrorCode, InvalidInputError, NotFoundError
 from alongside.memberships.access import GRANTS_TEAM_ACCESS
-from alongside.models.media import Media, MediaPurpose, MediaType
+from alongside.models.media import Media, MediaPurpose
 from alongside.models.story import Story, StoryStatus
 from alongside.models.team import Membership, Team
 from alongside.models.user import User
-
-STORY_REFERENCES_MEDIA = or_(Story.cover_key == Media.key, Story.media_key == Media.key)
 
 
 async def require_own_media(
@@ -36,7 +34,7 @@ def build_read_condition(user_id: UUID) -> ColumnElement[bool]:
         GRANTS_TEAM_ACCESS,
     )
     is_in_readable_story = exists().where(
-        STORY_REFERENCES_MEDIA,
+        or_(Story.cover_key == Media.key, Story.media_key == Media.key),
         Story.status == StoryStatus.PUBLISHED,
         Story.team_id == Team.id,
         *is_active_member,
@@ -60,11 +58,8 @@ def build_read_condition(user_id: UUID) -> ColumnElement[bool]:
     )
 
 
-async def require_readable_media(session: AsyncSession, user_id: UUID, key: UUID) -> MediaType:
+async def require_readable_media(session: AsyncSession, user_id: UUID, key: UUID) -> None:
     """Raise NotFoundError unless the user may read `key`. An unknown `key` reads the same."""
-    media_type = await session.scalar(
-        select(Media.media_type).where(Media.key == key, build_read_condition(user_id))
-    )
-    if media_type is None:
+    statement = select(Media.key).where(Media.key == key, build_read_condition(user_id))
+    if await session.scalar(statement) is None:
         raise NotFoundError(ErrorCode.MEDIA_NOT_FOUND, f"key={key} is unknown or not readable")
-    return media_type
