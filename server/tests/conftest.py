@@ -98,6 +98,12 @@ async def story(factory, team):
 
 
 @pytest.fixture
+async def invite_code(factory, team, story):
+    """The code of `team`, which is active because `story` is published."""
+    return (await factory.create_invite_code(team, code="K7MQ4XRA")).code
+
+
+@pytest.fixture
 async def sender(factory, team):
     return await factory.create_sender(team)
 

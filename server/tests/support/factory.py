@@ -5,9 +5,10 @@ from sqlalchemy import select, update
 
 from alongside.auth.sessions import create_session_token
 from alongside.clock import get_current_time
+from alongside.invites.codes import generate_code
 from alongside.models.prayer_event import PrayerEvent
 from alongside.models.story import Scene, Story, StoryKind, StoryStatus
-from alongside.models.team import Membership, MembershipStatus, Role, Team
+from alongside.models.team import InviteCode, Membership, MembershipStatus, Role, Team
 from alongside.models.user import User
 
 
@@ -64,6 +65,10 @@ class Factory:
         account = await self.create_account(**overrides)
         await self.create_membership(team, account, status=status)
         return account
+
+    async def create_invite_code(self, team, **overrides):
+        defaults = {"code": generate_code()}
+        return await self.insert_row(InviteCode(team_id=team.id, **defaults | overrides))
 
     async def create_story(self, team, **overrides):
         defaults = {
