@@ -1,0 +1,134 @@
+import { buildErrorResponse } from '../../../testUtils/createFakeApi';
+import { launchTestDevice } from '../../../testUtils/createTestDevice';
+import { buildStory, buildTeam, TEAM_ID } from '../../../testUtils/factories';
+import { callEndpoint } from '../../api/callEndpoint';
+import { getErrorMessage } from '../../api/errors';
+import { api } from '../../api/generated/endpoints';
+import { selectRefreshError } from '../../selectors/cache';
+import { selectSessionStatus } from '../../selectors/session';
+import { selectStories } from '../../selectors/stories';
+import { selectTeam } from '../../selectors/teams';
+import { refreshAllData } from '../sync';
+
+const team = buildTeam();
+let device;
+
+beforeEach(async () => {
+  device = await launchTestDevice({ teams: [team], stories: [buildStory()] });
+});
+
+afterEach(() => jest.useRealTimers());
+
+describe('refresh', () => {
+  it.each([1, 20])('takes 4 requests for %i teams', async (teamCount) => {
+    device.serverData.teams = Array.from({ length: teamCount }, (_, index) =>
+      buildTeam({ id: `team-${index + 1}` }),
+    );
+    const initialRequestCount = device.api.getRequests().length;
+
+    await device.store.dispatch(refreshAllData());
+    await device.waitUntilIdle();
+
+    expect(device.api.getRequests()).toHaveLength(initialRequestCount + 4);
+  });
+
+  it('times out after 15 seconds', async () => {
+    jest.useFakeTimers();
+    device.api.setHandler('listTeams', () => new Promise(() => {}));
+
+    const refresh = device.store.dispatch(refreshAllData());
+    await jest.advanceTimersByTimeAsync(15_000);
+    await refresh;
+
+    expect(
+      getErrorMessage(selectRefreshError(device.store.getState())),
+    ).toMatch(/took too long/);
+  });
+
+  it('never undoes a write that completed while it was in flight', async () => {
+    const renamedTeam = { ...team, name: 'Valley Clinic' };
+    device.api.setHandler('renameTeam', () => renamedTeam);
+    device.api.setHandler('listTeams', async () => {
+      device.api.setHandler('listTeams', () =>
+        buildErrorResponse(503, 'service_unavailable'),
+      );
+      await device.store.dispatch(
+        callEndpoint(api.endpoints.renameTeam, {
+          teamId: TEAM_ID,
+          teamUpdate: { name: renamedTeam.name },
+        }),
+      );
+      return [team];
+    });
+
+    await device.store.dispatch(refreshAllData());
+    await device.waitUntilIdle();
+
+    expect(selectTeam(device.store.getState(), TEAM_ID).name).toBe(
+      'Valley Clinic',
+    );
+  });
+
+  it("is not needed to drop a team's stories after leaving it", async () => {
+    device.api.setHandler('endMembership', () =>
+      device.services.network.setOnline(false),
+    );
+
+    await device.store.dispatch(
+      callEndpoint(api.endpoints.endMembership, {
+        membershipId: team.membershipId,
+      }),
+    );
+
+    expect(selectStories(device.store.getState())).toEqual([]);
+  });
+});
+
+describe('the WebSocket', () => {
+  const getSocket = () => device.services.webSockets.getLatest();
+
+  it.each([
+    [
+      'a stories frame arrives',
+      () => getSocket().emitMessage({ topic: 'stories' }),
+    ],
+    [
+      'a teams frame arrives',
+      () => getSocket().emitMessage({ topic: 'teams' }),
+    ],
+    ['it opens', () => getSocket().emitOpen()],
+  ])('refreshes the stories when %s', async (description, emitEvent) => {
+    device.serverData.stories = [];
+
+    emitEvent();
+    await device.waitUntilIdle();
+
+    expect(selectStories(device.store.getState())).toEqual([]);
+  });
+
+  it('reconnects after it drops', async () => {
+    jest.useFakeTimers();
+
+    getSocket().emitClose();
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(getSocket().isClosed).toBe(false);
+  });
+
+  it('closes in the background', () => {
+    device.services.appState.setForeground(false);
+
+    expect(getSocket().isClosed).toBe(true);
+  });
+
+  it('ends a revoked session', async () => {
+    device.api.setHandler('getProfile', () =>
+      buildErrorResponse(401, 'invalid_session'),
+    );
+
+    getSocket().emitClose(4401);
+    await device.waitUntilIdle();
+
+    expect(selectSessionStatus(device.store.getState())).toBe('signedOut');
+  });
+});

@@ -1,0 +1,87 @@
+import { createAction } from '@reduxjs/toolkit';
+
+import { api } from '../api/generated/endpoints';
+import { receiveLiveUpdates } from '../api/liveUpdates';
+import { CACHED_RESOURCES, cacheInvalidated } from '../reducers/cache';
+import { selectIsSessionLive, selectToken } from '../selectors/session';
+import { computeRetryDelayMs } from '../utils/computeRetryDelayMs';
+
+import { refreshAllData } from './sync';
+
+const INVALID_SESSION_CLOSE_CODE = 4401;
+
+// A changed membership also changes which stories and stretches the user has.
+const RESOURCES_BY_TOPIC = {
+  teams: CACHED_RESOURCES,
+  stories: ['stories'],
+  stretches: ['stretches'],
+};
+
+export const liveConnectionOpened = createAction(
+  'liveUpdates/liveConnectionOpened',
+);
+
+/** The payload is the frame's topic, which is the OpenAPI tag of the stale queries. */
+export const liveUpdateReceived = createAction(
+  'liveUpdates/liveUpdateReceived',
+);
+
+async function maintainConnection({
+  delay,
+  dispatch,
+  extra,
+  getState,
+  pause,
+  signal,
+}) {
+  let retryIndex = 0;
+  while (!signal.aborted) {
+    const closeCode = await pause(
+      receiveLiveUpdates({
+        services: extra,
+        token: selectToken(getState()),
+        signal,
+        onOpen() {
+          retryIndex = 0;
+          dispatch(liveConnectionOpened());
+        },
+        onTopic: (topic) => dispatch(liveUpdateReceived(topic)),
+      }),
+    );
+    if (closeCode === INVALID_SESSION_CLOSE_CODE) {
+      // The 401 that answers this refresh ends the session.
+      dispatch(cacheInvalidated(['profile']));
+    }
+    await delay(computeRetryDelayMs(retryIndex));
+    retryIndex += 1;
+  }
+}
+
+export function addLiveUpdateListeners(startListening) {
+  startListening({
+    predicate: (action, state, previousState) =>
+      selectIsSessionLive(state) !== selectIsSessionLive(previousState),
+    async effect(action, listenerApi) {
+      listenerApi.cancelActiveListeners();
+      if (selectIsSessionLive(listenerApi.getState())) {
+        await maintainConnection(listenerApi);
+      }
+    },
+  });
+
+  // Frames sent before the connection opened are not replayed.
+  startListening({
+    actionCreator: liveConnectionOpened,
+    effect: (action, { dispatch }) => dispatch(refreshAllData()),
+  });
+
+  startListening({
+    actionCreator: liveUpdateReceived,
+    effect({ payload: topic }, { dispatch }) {
+      dispatch(api.util.invalidateTags([topic]));
+      if (topic in RESOURCES_BY_TOPIC) {
+        dispatch(cacheInvalidated(RESOURCES_BY_TOPIC[topic]));
+      }
+    },
+  });
+}

@@ -1,0 +1,3 @@
+export function handleNotificationEvent(event) {
+  return async () => {};
+}

@@ -1,0 +1,31 @@
+import { callEndpoint } from './callEndpoint';
+import { api } from './generated/endpoints';
+
+/** Wraps a generated endpoint that returns `{ items, nextCursor }` as an infinite query. */
+function definePagedQuery(endpoint, tags) {
+  return {
+    infiniteQueryOptions: {
+      initialPageParam: null,
+      getNextPageParam: (page) => page.nextCursor,
+    },
+    providesTags: tags,
+    async queryFn({ queryArg, pageParam }, { dispatch }) {
+      const { data, error } = await dispatch(
+        callEndpoint(endpoint, { ...queryArg, cursor: pageParam ?? undefined }),
+      );
+      return error ? { error } : { data };
+    },
+  };
+}
+
+export const { useActivityPagesInfiniteQuery, useMemberPagesInfiniteQuery } =
+  api.injectEndpoints({
+    endpoints: (build) => ({
+      activityPages: build.infiniteQuery(
+        definePagedQuery(api.endpoints.listActivity, ['activity', 'stories']),
+      ),
+      memberPages: build.infiniteQuery(
+        definePagedQuery(api.endpoints.listMembers, ['memberships']),
+      ),
+    }),
+  });

@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const invitesSlice = createSlice({
+  name: 'invites',
+  initialState: {},
+  reducers: {},
+});

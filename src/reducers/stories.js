@@ -1,0 +1,46 @@
+import { createSlice, isAnyOf } from '@reduxjs/toolkit';
+
+import { api } from '../api/generated/endpoints';
+import { applyPrayerEvents } from '../domain/storySelection';
+import { filterByReadableTeam, isTeamReadable } from '../domain/teams';
+import { upsertById } from '../utils/upsertById';
+
+import { cacheUpdated } from './cache';
+import { prayerEventSent } from './pendingEvents';
+
+const { createStory, deleteStory, updateStory } = api.endpoints;
+
+export const storiesSlice = createSlice({
+  name: 'stories',
+  /**
+   * `loadedTeamIds` tells a team without stories from one whose stories have not arrived.
+   * @type {{ items: import('../api/generated/types').Story[], loadedTeamIds: string[] }}
+   */
+  initialState: { items: [], loadedTeamIds: [] },
+  reducers: {},
+  extraReducers: (builder) =>
+    builder
+      .addCase(cacheUpdated, (state, { payload: { stories, teams } }) => {
+        const items = stories ?? state.items;
+        state.items = teams ? filterByReadableTeam(items, teams) : items;
+        if (stories && teams) {
+          state.loadedTeamIds = teams
+            .filter(isTeamReadable)
+            .map((team) => team.id);
+        }
+      })
+      .addCase(prayerEventSent, (state, { payload: event }) => {
+        state.items = applyPrayerEvents(state.items, [event]);
+      })
+      .addMatcher(
+        isAnyOf(createStory.matchFulfilled, updateStory.matchFulfilled),
+        (state, { payload: story }) => {
+          state.items = upsertById(state.items, story);
+        },
+      )
+      .addMatcher(deleteStory.matchFulfilled, (state, { meta }) => {
+        state.items = state.items.filter(
+          (story) => story.id !== meta.arg.originalArgs.storyId,
+        );
+      }),
+});

@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const storyDraftsSlice = createSlice({
+  name: 'storyDrafts',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const stretchesSlice = createSlice({
+  name: 'stretches',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,3 @@
+export const joinScreens = [];
+
+export function usePendingInviteNavigation(navigation) {}

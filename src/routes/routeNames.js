@@ -1,0 +1,46 @@
+/** A trailing comment lists the route's params. */
+export const ROUTES = {
+  welcome: 'Welcome',
+  emailEntry: 'EmailEntry',
+  signInCode: 'SignInCode',
+  sessionError: 'SessionError',
+
+  // The two paths for a new account, and the tabs for any other.
+  home: 'Home',
+  covers: 'Covers',
+  stretches: 'Stretches',
+  teamHome: 'TeamHome',
+  prayerActivity: 'PrayerActivity',
+  settings: 'Settings',
+
+  // Settings as a stack screen, for an account that has no tabs yet.
+  account: 'Account',
+  profile: 'Profile',
+  help: 'Help',
+  deleteAccount: 'DeleteAccount',
+
+  join: 'Join', // code?
+  scanner: 'Scanner',
+  invite: 'Invite',
+  inviteQr: 'InviteQr',
+  inviteCard: 'InviteCard',
+  members: 'Members', // status?
+
+  storyWalk: 'StoryWalk', // teamId, storyId?
+  storyList: 'StoryList', // teamId
+  storyPreview: 'StoryPreview', // story, localMedia?
+
+  stretchSetup: 'StretchSetup', // teamId
+  stretch: 'Stretch', // teamId
+  stretchCompleted: 'StretchCompleted', // teamId
+  notificationPermission: 'NotificationPermission', // teamId?, when a stretch prompts it
+
+  createTeam: 'CreateTeam',
+  senderHistory: 'SenderHistory', // membershipId
+
+  starterSet: 'StarterSet',
+  storyEditor: 'StoryEditor', // storyId?
+  updates: 'Updates',
+  updateComposer: 'UpdateComposer', // storyId?
+  videoRecorder: 'VideoRecorder',
+};

@@ -1,0 +1,5 @@
+export const settingsScreens = [];
+
+export function SettingsRoute() {
+  return null;
+}

@@ -1,0 +1,7 @@
+export const stretchScreens = [];
+
+export function StretchesRoute() {
+  return null;
+}
+
+export function useCompletedStretchNavigation(navigation) {}

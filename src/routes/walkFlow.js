@@ -1,0 +1,7 @@
+export const walkScreens = [];
+
+export function CoversRoute() {
+  return null;
+}
+
+export function useRequestedWalkNavigation(navigation) {}

@@ -1,0 +1,72 @@
+import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import { Mutex } from 'async-mutex';
+import { persistStore } from 'redux-persist';
+
+import { addCacheListeners } from './actions/cache';
+import { addInviteListeners } from './actions/invites';
+import { addLiveUpdateListeners } from './actions/liveUpdates';
+import { addMediaCacheListeners } from './actions/mediaCache';
+import { addNotificationSettingsListeners } from './actions/notificationSettings';
+import { addPushListeners } from './actions/push';
+import { addReminderListeners } from './actions/reminders';
+import { addSessionListeners } from './actions/session';
+import { addSignInListeners } from './actions/signIn';
+import { addSyncListeners } from './actions/sync';
+import { api } from './api/generated/endpoints';
+import { createRootReducer } from './reducers/createRootReducer';
+
+const LISTENER_GROUPS = [
+  addCacheListeners,
+  addInviteListeners,
+  addLiveUpdateListeners,
+  addMediaCacheListeners,
+  addNotificationSettingsListeners,
+  addPushListeners,
+  addReminderListeners,
+  addSessionListeners,
+  addSignInListeners,
+  addSyncListeners,
+];
+
+/**
+ * Returns the store and a promise of its rehydration. The extra argument of thunks and listeners
+ * is `services`, plus `locks` and `flushPersistedState`.
+ */
+export function createAppStore(services) {
+  const extra = {
+    ...services,
+    locks: {
+      push: new Mutex(),
+      reminders: new Mutex(),
+      session: new Mutex(),
+      sync: new Mutex(),
+    },
+    flushPersistedState: () => persistor.flush(),
+  };
+  const listeners = createListenerMiddleware({
+    extra,
+    onError: (error) => services.crashReporter.recordError(error),
+  });
+  for (const addListeners of LISTENER_GROUPS) {
+    addListeners(listeners.startListening);
+  }
+
+  const store = configureStore({
+    reducer: createRootReducer(services.storage),
+    middleware: (getDefaultMiddleware) =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: extra },
+        // Both checks traverse the whole story cache on every action. Immer already freezes it.
+        immutableCheck: false,
+        serializableCheck: false,
+      })
+        .prepend(listeners.middleware)
+        .concat(api.middleware),
+  });
+
+  let persistor;
+  const rehydration = new Promise((resolve) => {
+    persistor = persistStore(store, null, resolve);
+  });
+  return { store, rehydration };
+}
