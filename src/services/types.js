@@ -52,7 +52,8 @@
 /**
  * @typedef {Pick<import('@react-native-async-storage/async-storage').AsyncStorageStatic,
  *   'getItem' | 'setItem' | 'removeItem' | 'getAllKeys' | 'multiGet' | 'multiRemove'>} Storage
- * @typedef {Pick<Storage, 'getItem' | 'setItem' | 'removeItem'>} SecureStorage
+ * @typedef {Pick<Storage, 'getItem' | 'setItem' | 'removeItem'>} SecureStorage Returns no value that
+ *   a previous installation stored.
  */
 
 /**

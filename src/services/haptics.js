@@ -1,0 +1,14 @@
+import {
+  NotificationFeedbackType,
+  notificationAsync,
+  selectionAsync,
+} from 'expo-haptics';
+
+export const haptics = {
+  playSuccess() {
+    notificationAsync(NotificationFeedbackType.Success);
+  },
+  playSelection() {
+    selectionAsync();
+  },
+};
