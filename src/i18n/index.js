@@ -6,6 +6,7 @@ import { authoring } from './locales/en/authoring';
 import { common } from './locales/en/common';
 import { errors } from './locales/en/errors';
 import { invites } from './locales/en/invites';
+import { join } from './locales/en/join';
 import { notifications } from './locales/en/notifications';
 import { stretches } from './locales/en/stretches';
 import { team } from './locales/en/team';
@@ -26,6 +27,7 @@ i18n.use(initReactI18next).init({
       ...account,
       ...authoring,
       ...invites,
+      ...join,
       ...stretches,
       ...team,
       ...walk,
