@@ -10,10 +10,12 @@ from alongside.gateways.factory import create_gateways
 from alongside.models.base import Base
 from alongside.settings import Settings
 from dev.server.databases import REDIS_URL, create_temporary_database
+from dev.server.fakes.identity_provider import FakeIdentityServer
 from dev.server.fakes.job_queue import FakeJobQueue
 from dev.server.fakes.live_update_bus import FakeLiveUpdateBus
 from dev.server.mailbox import find_free_port, run_mailbox
 from tests.support.factory import Factory
+from tests.support.sign_in import EmailSignIn, ProviderSignIn
 
 
 @pytest.fixture(scope="session")
@@ -113,3 +115,21 @@ def live_update_bus(replace_gateways):
     live_update_bus = FakeLiveUpdateBus()
     replace_gateways(live_update_bus=live_update_bus)
     return live_update_bus
+
+
+@pytest.fixture
+def identity_server(replace_gateways):
+    with FakeIdentityServer() as identity_server:
+        replace_gateways(identity_providers=identity_server.create_providers())
+        yield identity_server
+        identity_server.shutdown()
+
+
+@pytest.fixture
+def email_sign_in(client, context, mailbox):
+    return EmailSignIn(client, context, mailbox)
+
+
+@pytest.fixture
+def provider_sign_in(client, identity_server):
+    return ProviderSignIn(client, identity_server)
