@@ -17,6 +17,7 @@
   </style>
 </head>
 <body class="background" style="margin: 0; padding: 24px 12px; background: #F2F5F7;">
+  <main>
   <table role="presentation" align="center" cellpadding="0" cellspacing="0" style="width: 100%; max-width: 520px; margin: 0 auto; font-family: 'Source Sans 3', -apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif; font-size: 19px; line-height: 1.45; text-align: center;">
     <tr>
       <td style="padding: 22px; border-bottom: 4px solid #F6B04B; border-radius: 18px 18px 0 0; background: #0B5A73; color: #FFFFFF; font-weight: 700; letter-spacing: 4px; text-transform: uppercase;">Alongside</td>
@@ -35,5 +36,6 @@
       <td class="muted" style="padding: 20px 24px; color: #56666F; font-size: 17px;">If you didn&rsquo;t ask to sign in, you can ignore this email.</td>
     </tr>
   </table>
+  </main>
 </body>
 </html>
