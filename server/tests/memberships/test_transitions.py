@@ -1,4 +1,3 @@
-from datetime import date
 from uuid import uuid4
 
 import pytest
@@ -6,7 +5,7 @@ import pytest
 from alongside.gateways.live_update_bus import Topic
 from alongside.models.job import Job, JobKind
 from alongside.models.prayer_event import PrayerEvent
-from alongside.models.stretch import Cadence, Stretch, StretchState
+from alongside.models.stretch import Stretch, StretchState
 from alongside.models.team import MembershipStatus, Team
 from tests.support.invites import list_membership_statuses
 from tests.support.responses import get_error
@@ -36,20 +35,6 @@ def apply_action(client, goer, team):
         return await client.request(method, path, json=body, headers=caller.headers)
 
     return apply_action
-
-
-async def create_stretch(factory, team, sender):
-    return await factory.insert_row(
-        Stretch(
-            team_id=team.id,
-            sender_user_id=sender.id,
-            start_date=date(2099, 3, 1),
-            end_date=date(2099, 3, 7),
-            cadence=Cadence.DAILY,
-            reminder_time="08:00",
-            timezone="UTC",
-        )
-    )
 
 
 @pytest.mark.parametrize("status", MembershipStatus)
@@ -125,9 +110,9 @@ async def test_sender_dismisses_a_closed_team_whose_goer_is_purged(
 async def test_ended_membership_ends_only_its_own_stretch(
     apply_action, factory, team, sender, action
 ):
-    stretch = await create_stretch(factory, team, sender)
-    await create_stretch(factory, team, await factory.create_sender(team))
-    await create_stretch(factory, await factory.create_team(await factory.create_account()), sender)
+    stretch = await factory.create_stretch(team, sender)
+    await factory.create_stretch(team, await factory.create_sender(team))
+    await factory.create_stretch(await factory.create_team(await factory.create_account()), sender)
 
     await apply_action(action, sender)
 
@@ -136,7 +121,7 @@ async def test_ended_membership_ends_only_its_own_stretch(
 
 
 async def test_repeated_removal_ends_no_stretch(apply_action, factory, team, sender):
-    await create_stretch(factory, team, sender)
+    await factory.create_stretch(team, sender)
 
     await apply_action("remove", await factory.create_sender(team, MembershipStatus.REMOVED))
 

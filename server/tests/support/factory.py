@@ -1,4 +1,5 @@
 from dataclasses import dataclass
+from datetime import date
 from uuid import UUID, uuid4
 
 from sqlalchemy import select, update
@@ -8,6 +9,7 @@ from alongside.clock import get_current_time
 from alongside.invites.codes import generate_code
 from alongside.models.prayer_event import PrayerEvent
 from alongside.models.story import Scene, Story, StoryKind, StoryStatus
+from alongside.models.stretch import Cadence, Stretch
 from alongside.models.team import InviteCode, Membership, MembershipStatus, Role, Team
 from alongside.models.user import User
 
@@ -88,4 +90,16 @@ class Factory:
         defaults = {"team_id": story.team_id, "prayed_at": now, "local_date": now.date()}
         return await self.insert_row(
             PrayerEvent(story_id=story.id, sender_user_id=sender.id, **defaults | overrides)
+        )
+
+    async def create_stretch(self, team, sender, **overrides):
+        defaults = {
+            "start_date": date(2099, 3, 1),
+            "end_date": date(2099, 3, 7),
+            "cadence": Cadence.DAILY,
+            "reminder_time": "08:00",
+            "timezone": "UTC",
+        }
+        return await self.insert_row(
+            Stretch(team_id=team.id, sender_user_id=sender.id, **defaults | overrides)
         )
