@@ -11,6 +11,7 @@ import { addPushListeners } from './actions/push';
 import { addReminderListeners } from './actions/reminders';
 import { addSessionListeners } from './actions/session';
 import { addSignInListeners } from './actions/signIn';
+import { addStoryDraftListeners } from './actions/storyDrafts';
 import { addSyncListeners } from './actions/sync';
 import { api } from './api/generated/endpoints';
 import { createRootReducer } from './reducers/createRootReducer';
@@ -25,6 +26,7 @@ const LISTENER_GROUPS = [
   addReminderListeners,
   addSessionListeners,
   addSignInListeners,
+  addStoryDraftListeners,
   addSyncListeners,
 ];
 

@@ -8,7 +8,8 @@ import { upsertById } from '../utils/upsertById';
 import { cacheUpdated } from './cache';
 import { prayerEventSent } from './pendingEvents';
 
-const { createStory, deleteStory, updateStory } = api.endpoints;
+const { createStory, deleteStory, reorderStarterStories, updateStory } =
+  api.endpoints;
 
 export const storiesSlice = createSlice({
   name: 'stories',
@@ -38,6 +39,14 @@ export const storiesSlice = createSlice({
           state.items = upsertById(state.items, story);
         },
       )
+      .addMatcher(reorderStarterStories.matchFulfilled, (state, { meta }) => {
+        const { storyIds } = meta.arg.originalArgs.starterOrder;
+        for (const story of state.items) {
+          if (storyIds.includes(story.id)) {
+            story.order = storyIds.indexOf(story.id);
+          }
+        }
+      })
       .addMatcher(deleteStory.matchFulfilled, (state, { meta }) => {
         state.items = state.items.filter(
           (story) => story.id !== meta.arg.originalArgs.storyId,

@@ -42,5 +42,5 @@ export const ROUTES = {
   storyEditor: 'StoryEditor', // storyId?
   updates: 'Updates',
   updateComposer: 'UpdateComposer', // storyId?
-  videoRecorder: 'VideoRecorder',
+  videoRecorder: 'VideoRecorder', // storyId
 };

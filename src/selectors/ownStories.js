@@ -1,0 +1,32 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import { selectAreStoriesLoaded, selectTeamStories } from './stories';
+import { selectGoerTeam } from './teams';
+
+export const selectGoerTeamId = (state) => selectGoerTeam(state)?.id;
+
+const selectOwnStories = (state) =>
+  selectTeamStories(state, selectGoerTeamId(state));
+
+export const selectAreOwnStoriesLoaded = (state) =>
+  selectAreStoriesLoaded(state, selectGoerTeamId(state));
+
+export const selectOwnStarters = createSelector([selectOwnStories], (stories) =>
+  stories
+    .filter((story) => story.kind === 'starter')
+    .sort((first, second) => first.order - second.order),
+);
+
+/** Newest first. */
+export const selectOwnUpdates = createSelector([selectOwnStories], (stories) =>
+  stories
+    .filter((story) => story.kind === 'update')
+    .sort(
+      (first, second) =>
+        Date.parse(second.publishedAt) - Date.parse(first.publishedAt),
+    ),
+);
+
+export const selectOwnPublishedCount = (state) =>
+  selectOwnStories(state).filter((story) => story.status === 'published')
+    .length;
