@@ -6,6 +6,7 @@ import pytest
 from httpx import ASGITransport, AsyncClient
 
 from alongside.application import create_app
+from alongside.clock import get_current_time
 from alongside.gateways.factory import create_gateways
 from alongside.models.base import Base
 from alongside.settings import Settings
@@ -133,3 +134,10 @@ def email_sign_in(client, context, mailbox):
 @pytest.fixture
 def provider_sign_in(client, identity_server):
     return ProviderSignIn(client, identity_server)
+
+
+@pytest.fixture
+def frozen_clock(time_machine):
+    """Stops the clock at the current time. `shift(delta)` advances it."""
+    time_machine.move_to(get_current_time(), tick=False)
+    return time_machine
