@@ -7,6 +7,7 @@ from contextlib import contextmanager
 from uuid import uuid4
 
 from sqlalchemy import NullPool, make_url, text
+from sqlalchemy.ext.asyncio import AsyncConnection
 
 from alongside.database import create_database_engine
 from alongside.migrate import upgrade_database
@@ -19,12 +20,25 @@ def build_database_url(database_name: str) -> str:
     return make_url(DATABASE_URL).set(database=database_name).render_as_string(hide_password=False)
 
 
-async def execute_maintenance_statement(statement: str) -> None:
-    engine = create_database_engine(
+def connect_to_maintenance_database() -> AsyncConnection:
+    return create_database_engine(
         build_database_url("postgres"), poolclass=NullPool, isolation_level="AUTOCOMMIT"
-    )
-    async with engine.connect() as connection:
+    ).connect()
+
+
+async def execute_maintenance_statement(statement: str) -> None:
+    async with connect_to_maintenance_database() as connection:
         await connection.execute(text(statement))
+
+
+async def create_database_if_missing(database_url: str) -> None:
+    database_name = make_url(database_url).database
+    if not database_name:
+        raise ValueError("the address has no database name")
+    async with connect_to_maintenance_database() as connection:
+        if database_name not in await connection.scalars(text("SELECT datname FROM pg_database")):
+            quoted_name = connection.dialect.identifier_preparer.quote(database_name)
+            await connection.exec_driver_sql(f"CREATE DATABASE {quoted_name}")
 
 
 @contextmanager
