@@ -1,0 +1,46 @@
+import { test as baseTest, expect } from '@playwright/test';
+
+import { startSession, waitForApp } from './app';
+import { Backend } from './Backend';
+import { installOfflineSwitch } from './network';
+
+/** Runs in the page. The exported preview reads the variable at run time. */
+function setApiUrl(apiUrl) {
+  window.process = { env: { EXPO_PUBLIC_API_URL: apiUrl } };
+}
+
+export const test = baseTest.extend({
+  async backend({ request }, provideFixture) {
+    await provideFixture(new Backend(request));
+  },
+
+  /** Each call is a new phone. Other options go to `browser.newContext`, such as `timezoneId`. */
+  async openApp({ browser }, provideFixture) {
+    const contexts = [];
+    const pageErrors = [];
+
+    await provideFixture(async ({ account, link, ...contextOptions } = {}) => {
+      const context = await browser.newContext(contextOptions);
+      contexts.push(context);
+      await context.addInitScript(setApiUrl, process.env.E2E_API_URL);
+      await installOfflineSwitch(context);
+
+      const page = await context.newPage();
+      page.on('pageerror', (error) => pageErrors.push(error.stack));
+      const query = new URLSearchParams({
+        tools: 'off',
+        ...(link && { link }),
+      });
+      await page.goto(`${process.env.E2E_APP_URL}/?${query}`);
+      expect(pageErrors, 'uncaught errors at startup').toEqual([]);
+      await waitForApp(page);
+      if (account) {
+        await startSession(page, account);
+      }
+      return page;
+    });
+
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(pageErrors, 'uncaught errors in the app').toEqual([]);
+  },
+});
