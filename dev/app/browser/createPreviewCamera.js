@@ -1,7 +1,8 @@
 import { Asset } from 'expo-asset';
+import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
-import Scene from '../../../assets/art/cover-terraces.svg';
+import viewfinderImage from '../../../assets/art/cover-terraces.svg';
 import { createFakeCameraViews } from '../fakes/createFakeCameraViews';
 
 import { fetchBlob } from './fetchBlob';
@@ -11,12 +12,7 @@ import recordingAsset from './recording.mp4';
 function Viewfinder({ testID, style }) {
   return (
     <View aria-hidden testID={testID} style={style}>
-      <Scene
-        width="100%"
-        height="100%"
-        preserveAspectRatio="xMidYMid slice"
-        style={StyleSheet.absoluteFill}
-      />
+      <Image source={viewfinderImage} style={StyleSheet.absoluteFill} />
     </View>
   );
 }

@@ -2,16 +2,15 @@ import { captureRef } from 'react-native-view-shot';
 
 import { version } from '../../../package.json';
 import { createFakeServices } from '../fakes/createFakeServices';
-import { FakeTimePicker } from '../fakes/FakeTimePicker';
 
 import { createPreviewCamera } from './createPreviewCamera';
 import { createPreviewDraftFiles } from './createPreviewDraftFiles';
 import { createPreviewIdentity } from './createPreviewIdentity';
 import { createPreviewStorage } from './createPreviewStorage';
-import { fetchBlob } from './fetchBlob';
 import { forwardBrowserEvents } from './forwardBrowserEvents';
 import { persistDeviceState } from './persistDeviceState';
 import { previewMediaPicker } from './previewMediaPicker';
+import { PreviewTimePicker } from './PreviewTimePicker';
 import { previewUploader } from './previewUploader';
 import { PreviewVideoPlayer } from './PreviewVideoPlayer';
 
@@ -22,7 +21,7 @@ export function createPreviewServices() {
   const fakes = createFakeServices({
     timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
   });
-  const { links, sharing, imageCache } = fakes;
+  const { links, sharing } = fakes;
   const { loadFiles, ...draftFiles } = createPreviewDraftFiles();
 
   persistDeviceState(fakes);
@@ -45,13 +44,6 @@ export function createPreviewServices() {
     sharing.shares.push({ type: 'image', dataUrl });
   }
 
-  // Fills the HTTP cache, from which expo-image reads in a browser.
-  const prefetchImage = (source) =>
-    fetchBlob(source.uri, { headers: source.headers }).then(
-      () => imageCache.prefetchImage(source),
-      () => false,
-    );
-
   return {
     ...fakes,
     ...createPreviewStorage(loadFiles()),
@@ -65,9 +57,8 @@ export function createPreviewServices() {
     mediaPicker: previewMediaPicker,
     draftFiles,
     uploader: previewUploader,
-    imageCache: { ...imageCache, prefetchImage },
     identity: createPreviewIdentity(apiUrl),
-    TimePicker: FakeTimePicker,
+    TimePicker: PreviewTimePicker,
     VideoPlayer: PreviewVideoPlayer,
   };
 }
