@@ -9,10 +9,11 @@ from alongside.models.base import Base, PrimaryKey, TeamReference
 
 class PrayerEvent(Base):
     __tablename__ = "prayer_events"
-    # One keyset index per activity filter.
+    # One keyset index per activity filter. Each holds `team_id`, which every query also compares;
+    # without it PostgreSQL may intersect two indexes and sort all of the matches.
     __table_args__ = (
         Index(None, "team_id", "prayed_at", "id"),
-        Index(None, "story_id", "prayed_at", "id"),
+        Index(None, "story_id", "team_id", "prayed_at", "id"),
         Index(None, "sender_user_id", "team_id", "prayed_at", "id"),
     )
 

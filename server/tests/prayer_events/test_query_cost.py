@@ -7,6 +7,7 @@ from sqlalchemy import Integer, func, insert, literal, select, text
 
 from alongside.clock import get_current_time
 from alongside.models.prayer_event import PrayerEvent
+from alongside.models.team import Team
 from alongside.pagination import encode_cursor
 from tests.support.statements import count_scanned_rows, record_statements
 
@@ -28,7 +29,7 @@ def build_activity_query(parameter_names, story, sender):
 
 
 async def insert_events(context, story, sender, count):
-    """Insert `count` events, spread evenly over the last 100 days, and refresh the statistics."""
+    """Insert `count` events, spread evenly over the last 100 days."""
     index = func.generate_series(1, count, type_=Integer).column_valued()
     columns = {
         "id": func.gen_random_uuid(),
@@ -40,6 +41,10 @@ async def insert_events(context, story, sender, count):
     }
     async with context.open_session() as session:
         await session.execute(insert(PrayerEvent).from_select(columns, select(*columns.values())))
+
+
+async def refresh_statistics(context):
+    async with context.open_session() as session:
         await session.execute(text("ANALYZE"))
 
 
@@ -75,6 +80,11 @@ async def test_activity_page_reads_under_1000_of_100000_events(
     sparse_sender = await factory.create_sender(team)
     await insert_events(context, sparse_story, sparse_sender, 100)
     await insert_events(context, story, sender, 99_900)
+    # A generic plan assumes the average team, so the table needs small teams too.
+    for _ in range(100):
+        small_team = await factory.insert_row(Team())
+        await insert_events(context, await factory.create_story(small_team), sender, 20)
+    await refresh_statistics(context)
     queries = [
         build_activity_query(parameter_names, *filter_values)
         for parameter_names in ACTIVITY_PARAMETER_SETS

@@ -2,7 +2,11 @@
 
 from contextlib import contextmanager
 
-from sqlalchemy import event
+from sqlalchemy import event, text
+
+SCANNED_ROW_COUNT_QUERY = text(
+    "SELECT seq_tup_read + idx_tup_fetch FROM pg_stat_xact_user_tables WHERE relname = :name"
+)
 
 
 @contextmanager
@@ -22,21 +26,17 @@ def record_statements(context):
 
 
 async def count_scanned_rows(context, statement, table_name):
-    """Run a recorded SELECT again, and return the number of `table_name` rows that it reads."""
-    sql, parameters = statement
-    async with context.engine.connect() as connection:
-        result = await connection.exec_driver_sql(
-            f"EXPLAIN (ANALYZE, FORMAT JSON) {sql}", parameters
-        )
-    [explanation] = result.scalar_one()
-    return sum(
-        (node["Actual Rows"] + node.get("Rows Removed by Filter", 0)) * node["Actual Loops"]
-        for node in iterate_plan_nodes(explanation["Plan"])
-        if node.get("Relation Name") == table_name
-    )
+    """Run a recorded SELECT again, and return the most `table_name` rows that it can read.
 
-
-def iterate_plan_nodes(node):
-    yield node
-    for child_node in node.get("Plans", []):
-        yield from iterate_plan_nodes(child_node)
+    After five runs, PostgreSQL may switch a prepared statement to a generic plan, which ignores
+    the parameter values, so both kinds of plan are measured.
+    """
+    counter_query = SCANNED_ROW_COUNT_QUERY.bindparams(name=table_name)
+    row_counts = []
+    for plan_cache_mode in ("force_custom_plan", "force_generic_plan"):
+        async with context.engine.connect() as connection:
+            await connection.execute(text(f"SET LOCAL plan_cache_mode = {plan_cache_mode}"))
+            initial_row_count = await connection.scalar(counter_query)
+            await connection.exec_driver_sql(*statement)
+            row_counts.append(await connection.scalar(counter_query) - initial_row_count)
+    return max(row_counts)

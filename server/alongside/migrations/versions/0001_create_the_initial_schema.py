@@ -341,9 +341,9 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
-        op.f("ix_prayer_events_story_id_prayed_at_id"),
+        op.f("ix_prayer_events_story_id_team_id_prayed_at_id"),
         "prayer_events",
-        ["story_id", "prayed_at", "id"],
+        ["story_id", "team_id", "prayed_at", "id"],
         unique=False,
     )
     op.create_index(
@@ -394,7 +394,10 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_push_messages_session_id"), table_name="push_messages")
     op.drop_table("push_messages")
     op.drop_index(op.f("ix_prayer_events_team_id_prayed_at_id"), table_name="prayer_events")
-    op.drop_index(op.f("ix_prayer_events_story_id_prayed_at_id"), table_name="prayer_events")
+    op.drop_index(
+        op.f("ix_prayer_events_story_id_team_id_prayed_at_id"),
+        table_name="prayer_events",
+    )
     op.drop_index(
         op.f("ix_prayer_events_sender_user_id_team_id_prayed_at_id"),
         table_name="prayer_events",
