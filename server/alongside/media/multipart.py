@@ -1,5 +1,6 @@
 """Streams one file out of a multipart body. `Request.form` would spool it to the system's /tmp."""
 
+import asyncio
 from collections.abc import AsyncIterator
 
 from fastapi import Request
@@ -12,6 +13,8 @@ from alongside.limits import MAX_UPLOAD_BYTES
 from alongside.middleware.body_limit import check_body_size
 
 FILE_FIELD_NAME = "file"
+# A phone that loses its signal never closes the connection.
+READ_TIMEOUT_SECONDS = 120
 
 
 class FileFieldParser:
@@ -71,15 +74,16 @@ async def stream_file_field(request: Request) -> AsyncIterator[bytes]:
             ErrorCode.INVALID_REQUEST, "Content-Type is not multipart/form-data with a boundary"
         )
 
+    body_chunks = request.stream()
     byte_count = 0
     try:
         parser = FileFieldParser(options[b"boundary"])
-        async for body_chunk in request.stream():
+        while body_chunk := await asyncio.wait_for(anext(body_chunks, b""), READ_TIMEOUT_SECONDS):
             file_chunk = parser.parse_chunk(body_chunk)
             byte_count += len(file_chunk)
             check_body_size(byte_count, MAX_UPLOAD_BYTES)
             yield file_chunk
-    except (FormParserError, ClientDisconnect) as error:
+    except (FormParserError, ClientDisconnect, TimeoutError) as error:
         raise InvalidInputError(
             ErrorCode.INVALID_REQUEST, f"reading the multipart body raised {type(error).__name__}"
         ) from error

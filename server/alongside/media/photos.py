@@ -57,4 +57,7 @@ def write_image_variants(image: Image.Image, output_directory: Path) -> None:
     for variant, max_size in MAX_SIZES_BY_VARIANT.items():
         resized_image = image.copy()
         resized_image.thumbnail(max_size)
-        resized_image.save(output_directory / variant, quality=JPEG_QUALITY, optimize=True)
+        # Saving straight to a file on a nearly full disk truncates it without an error.
+        buffer = BytesIO()
+        resized_image.save(buffer, "JPEG", quality=JPEG_QUALITY, optimize=True)
+        (output_directory / variant).write_bytes(buffer.getvalue())
