@@ -4,6 +4,8 @@ import { startSession, waitForApp } from './app';
 import { Backend } from './Backend';
 import { installOfflineSwitch } from './network';
 
+const METRO_SOCKET_PATTERN = /\/(hot|message)$/;
+
 /** Runs in the page. The exported preview reads the variable at run time. */
 function setApiUrl(apiUrl) {
   window.process = { env: { EXPO_PUBLIC_API_URL: apiUrl } };
@@ -24,6 +26,8 @@ export const test = baseTest.extend({
       contexts.push(context);
       await context.addInitScript(setApiUrl, process.env.E2E_API_URL);
       await installOfflineSwitch(context);
+      // Under `npm run dev`, saving any file would otherwise reload the page during a test.
+      await context.routeWebSocket(METRO_SOCKET_PATTERN, () => {});
 
       const page = await context.newPage();
       page.on('pageerror', (error) => pageErrors.push(error.stack));
