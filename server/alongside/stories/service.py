@@ -90,7 +90,7 @@ async def save_story(
 
 async def lock_team(session: AsyncSession, team_id: UUID) -> None:
     """Serialize the team's story writes. FOR NO KEY UPDATE does not block new prayer events."""
-    await session.execute(select(Team.id).where(Team.id == team_id).with_for_update(key_share=True))
+    await session.get_one(Team, team_id, with_for_update={"key_share": True})
 
 
 async def signal_story_change(session: AsyncSession, team_id: UUID) -> None:

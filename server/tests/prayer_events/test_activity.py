@@ -4,7 +4,7 @@ from uuid import uuid4
 import pytest
 
 from alongside.clock import get_current_time
-from alongside.models.media import Media, MediaPurpose, MediaType
+from alongside.models.media import MediaPurpose
 from alongside.models.prayer_event import PrayerEvent
 from alongside.models.story import Story, StoryStatus
 from alongside.models.team import Membership, MembershipStatus
@@ -16,13 +16,7 @@ ANONYMOUS_FIELDS = {"membershipId": None, "senderName": None, "senderAvatarKey":
 
 @pytest.fixture
 async def avatar_key(factory, sender):
-    avatar = Media(
-        uploader_user_id=sender.id,
-        purpose=MediaPurpose.AVATAR,
-        media_type=MediaType.PHOTO,
-        byte_count=1,
-    )
-    await factory.insert_row(avatar)
+    avatar = await factory.create_media(sender, purpose=MediaPurpose.AVATAR)
     await factory.update_row(User, sender.id, avatar_key=avatar.key)
     return avatar.key
 

@@ -2,7 +2,7 @@ from uuid import uuid4
 
 import pytest
 
-from alongside.models.media import Media, MediaPurpose, MediaType
+from alongside.models.media import MediaPurpose, MediaType
 from alongside.models.story import Story, StoryStatus
 from tests.support.responses import get_error
 
@@ -10,8 +10,7 @@ KINDS_AND_KEY_FIELDS = [("starter", "coverKey"), ("update", "mediaKey")]
 
 
 async def create_media_key(factory, uploader, **overrides):
-    defaults = {"purpose": MediaPurpose.STORY, "media_type": MediaType.PHOTO, "byte_count": 1}
-    media = await factory.insert_row(Media(uploader_user_id=uploader.id, **defaults | overrides))
+    media = await factory.create_media(uploader, **overrides)
     return str(media.key)
 
 

@@ -7,6 +7,7 @@ from sqlalchemy import select, update
 from alongside.auth.sessions import create_session_token
 from alongside.clock import get_current_time
 from alongside.invites.codes import generate_code
+from alongside.models.media import Media, MediaPurpose, MediaType
 from alongside.models.prayer_event import PrayerEvent
 from alongside.models.story import Scene, Story, StoryKind, StoryStatus
 from alongside.models.stretch import Cadence, Stretch
@@ -71,6 +72,11 @@ class Factory:
     async def create_invite_code(self, team, **overrides):
         defaults = {"code": generate_code()}
         return await self.insert_row(InviteCode(team_id=team.id, **defaults | overrides))
+
+    async def create_media(self, uploader, **overrides):
+        """Insert the row of an upload, without its files."""
+        defaults = {"purpose": MediaPurpose.STORY, "media_type": MediaType.PHOTO, "byte_count": 1}
+        return await self.insert_row(Media(uploader_user_id=uploader.id, **defaults | overrides))
 
     async def create_story(self, team, **overrides):
         defaults = {
