@@ -2,6 +2,7 @@ import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { Mutex } from 'async-mutex';
 import { persistStore } from 'redux-persist';
 
+import { addBackgroundTaskListeners } from './actions/backgroundTask';
 import { addCacheListeners } from './actions/cache';
 import { addInviteListeners } from './actions/invites';
 import { addLiveUpdateListeners } from './actions/liveUpdates';
@@ -17,6 +18,7 @@ import { api } from './api/generated/endpoints';
 import { createRootReducer } from './reducers/createRootReducer';
 
 const LISTENER_GROUPS = [
+  addBackgroundTaskListeners,
   addCacheListeners,
   addInviteListeners,
   addLiveUpdateListeners,

@@ -2,7 +2,7 @@
 // Every conversion takes its IANA zone, because Hermes caches the local zone until a restart.
 import moment from 'moment-timezone';
 
-const MINUTE_MS = 60 * 1000;
+export const MINUTE_MS = 60 * 1000;
 export const HOUR_MS = 60 * MINUTE_MS;
 const DAY_MS = 24 * HOUR_MS;
 

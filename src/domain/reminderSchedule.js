@@ -7,14 +7,19 @@ import {
 import { compareIds } from './text';
 
 // iOS drops pending notifications beyond 64; Android beyond 50.
-const MAX_PENDING_REMINDER_COUNT = 48;
+export const MAX_PENDING_REMINDER_COUNT = 48;
 
-function listRegularReminders(stretch) {
-  return computePlannedDates(stretch).map((date) => ({
-    id: `${stretch.id}:${date}`,
-    date,
-    timestamp: getTimestamp(date, stretch.reminderTime, stretch.timezone),
-  }));
+function listRegularReminders(stretch, now) {
+  // After travel west, the time of a reminder that has fired can lie in the future again.
+  const isRepeated = ({ date, timestamp }) =>
+    timestamp > now && date <= (stretch.lastRemindedDate ?? '');
+  return computePlannedDates(stretch)
+    .map((date) => ({
+      id: `${stretch.id}:${date}`,
+      date,
+      timestamp: getTimestamp(date, stretch.reminderTime, stretch.timezone),
+    }))
+    .filter((reminder) => !isRepeated(reminder));
 }
 
 /** `snoozedUntil` replaces every reminder up to and including that instant with exactly one. */
@@ -25,7 +30,8 @@ function applySnooze(reminders, stretch) {
   const timestamp = Date.parse(stretch.snoozedUntil);
   const date = getLocalDate(timestamp, stretch.timezone);
   return [
-    { id: `${stretch.id}:snooze`, date, timestamp },
+    // Each snooze has its own id: on Android, cancelling an id and then reusing it can race.
+    { id: `${stretch.id}:snooze:${timestamp}`, date, timestamp },
     ...reminders.filter((reminder) => reminder.timestamp > timestamp),
   ];
 }
@@ -38,7 +44,7 @@ export function listStretchReminders({ stretch, prayerEvents, now }) {
   const prayedDates = collectPrayedDates(prayerEvents, stretch.teamId);
   const dateAfterEnd = addDays(stretch.endDate, 1);
   const endTimestamp = getTimestamp(dateAfterEnd, '00:00', stretch.timezone);
-  return applySnooze(listRegularReminders(stretch), stretch).filter(
+  return applySnooze(listRegularReminders(stretch, now), stretch).filter(
     ({ date, timestamp }) => timestamp < endTimestamp && !prayedDates.has(date),
   );
 }

@@ -25,10 +25,10 @@ export function convertToTimeZone(stretch, timeZone) {
 function computeLastRemindedDate(stretch, timestamp) {
   const { reminderTime, snoozedUntil, timezone } = stretch;
   const date = getLocalDate(timestamp, timezone);
-  const snoozeTimestamp = snoozedUntil ? Date.parse(snoozedUntil) : 0;
+  const reminderTimestamp = getTimestamp(date, reminderTime, timezone);
   const isReminded =
-    getTimestamp(date, reminderTime, timezone) <=
-    Math.max(timestamp, snoozeTimestamp);
+    reminderTimestamp <= timestamp ||
+    (snoozedUntil !== null && reminderTimestamp < Date.parse(snoozedUntil));
   return isReminded ? date : addDays(date, -1);
 }
 

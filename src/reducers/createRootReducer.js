@@ -58,6 +58,8 @@ const persistTransforms = {
   ],
 };
 
+const unpersistedFields = { notifications: ['requestedWalk', 'settings'] };
+
 function createSliceReducer(slice, storage) {
   const reducer = USER_INDEPENDENT_SLICES.includes(slice)
     ? slice.reducer
@@ -72,6 +74,7 @@ function createSliceReducer(slice, storage) {
     version: PERSIST_VERSION,
     migrate: createMigrate(persistMigrations[slice.name] ?? {}),
     transforms: persistTransforms[slice.name],
+    blacklist: unpersistedFields[slice.name],
     // After its default timeout of 5 s, redux-persist overwrites the value with the initial state.
     timeout: 0,
   };

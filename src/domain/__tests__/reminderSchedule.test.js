@@ -7,7 +7,7 @@ import { buildPrayerEvent, buildStretch } from './factories';
 import { listReminderTimes } from './listReminderTimes';
 
 describe('computeReminderSchedule', () => {
-  it('identifies reminders by stretch and date, and a snooze by stretch', () => {
+  it('identifies reminders by stretch and date, and a snooze by its instant', () => {
     const stretches = [
       buildStretch({ snoozedUntil: '2027-03-06T09:00:00.000123Z' }),
     ];
@@ -20,7 +20,7 @@ describe('computeReminderSchedule', () => {
 
     expect(schedule).toStrictEqual([
       {
-        id: 'stretch-1:snooze',
+        id: `stretch-1:snooze:${Date.parse('2027-03-06T09:00Z')}`,
         stretchId: 'stretch-1',
         teamId: 'team-1',
         timestamp: Date.parse('2027-03-06T09:00Z'),

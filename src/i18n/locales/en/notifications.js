@@ -16,4 +16,5 @@ export const notifications = {
     "It was started on another device, so we've kept that one.",
   stretchRefusedTitle: "Your stretch couldn't be saved",
   walkUnavailableTitle: "That story couldn't be opened",
+  walkUnavailableMessage: "It's no longer available.",
 };
