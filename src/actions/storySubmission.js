@@ -16,7 +16,6 @@ function uploadDraftMedia({ id: storyId, media }, { signal, onProgress }) {
     dispatch(
       draftUploadChanged({ storyId, key: null, isUploadUnfinished: true }),
     );
-    onProgress({ sentByteCount: 0, totalByteCount: media.byteCount });
 
     const result = await dispatch(
       uploadMedia({
@@ -61,13 +60,15 @@ export function saveStory(draft, status) {
 /**
  * Uploads the media of `draft` unless an earlier attempt did, saves the story, and then removes the
  * draft. Resolves to `{ data, error }`, or to neither when `options.signal` stopped the upload.
- * @param {{ status: 'draft' | 'published', signal: AbortSignal, onProgress: Function }} options
+ * @param {{ status: 'draft' | 'published', signal: AbortSignal, onProgress: Function,
+ *   onPhaseChange: (phase: 'uploading' | 'saving') => void }} options
  */
 export function submitStoryDraft(draft, options) {
   return async (dispatch) => {
     const { media } = draft;
     let uploadedDraft = draft;
     if (media && !media.key) {
+      options.onPhaseChange('uploading');
       const upload = await dispatch(uploadDraftMedia(draft, options));
       if (options.signal.aborted) {
         return {};
@@ -78,6 +79,7 @@ export function submitStoryDraft(draft, options) {
       uploadedDraft = replaceMediaKey(draft, upload.data.key);
     }
 
+    options.onPhaseChange('saving');
     const result = await dispatch(saveStory(uploadedDraft, options.status));
     const isKeyReused = Boolean(media?.key && media.fileName);
     if (isKeyReused && getErrorCode(result.error) === 'media_not_found') {

@@ -1,5 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 
+import { api } from '../api/generated/endpoints';
 import {
   buildStoryContent,
   createDraftFromStory,
@@ -37,20 +38,27 @@ export const storyDraftsSlice = createSlice({
     },
   },
   extraReducers: (builder) =>
-    builder.addCase(cacheUpdated, (state, { payload: { stories } }) => {
-      if (!stories) {
-        return;
-      }
-      for (const draft of Object.values(state.byStoryId)) {
-        const story = stories.find(({ id }) => id === draft.id);
-        if (isDraftObsolete(draft, story)) {
-          delete state.byStoryId[draft.id];
-        } else {
-          // A new story is on the server if only the response to its POST was lost.
-          draft.isNew = !story;
+    builder
+      .addCase(cacheUpdated, (state, { payload: { stories } }) => {
+        if (!stories) {
+          return;
         }
-      }
-    }),
+        for (const draft of Object.values(state.byStoryId)) {
+          const story = stories.find(({ id }) => id === draft.id);
+          if (isDraftObsolete(draft, story)) {
+            delete state.byStoryId[draft.id];
+          } else {
+            // A new story is on the server if only the response to its POST was lost.
+            draft.isNew = !story;
+          }
+        }
+      })
+      .addMatcher(
+        api.endpoints.deleteStory.matchFulfilled,
+        (state, { meta }) => {
+          delete state.byStoryId[meta.arg.originalArgs.storyId];
+        },
+      ),
 });
 
 export const { storyDraftEdited, storyDraftRemoved, draftUploadChanged } =

@@ -1,0 +1,77 @@
+import Camera from 'lucide-react-native/icons/camera';
+import ImageIcon from 'lucide-react-native/icons/image';
+import Video from 'lucide-react-native/icons/video';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Badge } from '../../components/Badge';
+import { PressableArea } from '../../components/PressableArea';
+import { StoryImage } from '../../components/StoryImage';
+import { useServices } from '../../utils/hooks/useServices';
+import { convertToMegabytes, formatDuration } from '../../utils/mediaFormat';
+
+import { useStyles } from './styles';
+
+function describeMedia({ mediaType, fileName, byteCount, durationSeconds }, t) {
+  if (!fileName) {
+    return t(`mediaTypes.${mediaType}`);
+  }
+  return t(`fileDetails.${mediaType}`, {
+    megabytes: convertToMegabytes(byteCount),
+    duration: formatDuration(durationSeconds),
+  });
+}
+
+/** The draft's photo, first video frame or scene, as the button that changes it. */
+export function MediaButton({ draft, label, isPreparing, ...pressableProps }) {
+  const { t } = useTranslation('storyForm');
+  const styles = useStyles();
+  const { draftFiles, VideoPlayer } = useServices();
+  const { media, scene } = draft;
+  const fileUri = media?.fileName && draftFiles.getFileUri(media.fileName);
+  const isVideo = media?.mediaType === 'video';
+  const description = media ? describeMedia(media, t) : undefined;
+  const badgeLabel = media ? t('change') : label;
+
+  return (
+    <PressableArea
+      aria-label={label}
+      aria-busy={isPreparing}
+      accessibilityHint={description}
+      {...pressableProps}
+    >
+      <StoryImage
+        scene={scene}
+        mediaKey={fileUri ? null : media?.key}
+        localUri={isVideo ? null : fileUri}
+        style={styles.picture}
+      >
+        {isVideo && fileUri && (
+          <View aria-hidden style={styles.video}>
+            <VideoPlayer
+              source={{ uri: fileUri }}
+              isPlaying={false}
+              isMuted
+              contentFit="cover"
+              onStatusChange={() => {}}
+              style={styles.video}
+            />
+          </View>
+        )}
+        <Badge
+          variant="scrim"
+          icon={media ? null : Camera}
+          label={isPreparing ? t('preparingMedia') : badgeLabel}
+          style={styles.changeBadge}
+        />
+        {media && (
+          <Badge
+            variant="scrim"
+            icon={isVideo ? Video : ImageIcon}
+            label={description}
+          />
+        )}
+      </StoryImage>
+    </PressableArea>
+  );
+}
