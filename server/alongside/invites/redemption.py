@@ -3,7 +3,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import update
+from sqlalchemy import bindparam, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from alongside.errors import ErrorCode, InvalidInputError
@@ -14,6 +14,19 @@ from alongside.memberships.service import add_sender, lock_user, queue_membershi
 from alongside.models.team import InviteCode, MembershipStatus
 from alongside.models.user import User
 from alongside.teams.queries import list_user_teams
+
+# Checks and increments in one statement, so that concurrent joins cannot exceed `max_uses`.
+INCREMENT_USES_STATEMENT = (
+    update(InviteCode)
+    .where(
+        InviteCode.code == bindparam("redeemed_code"),
+        IS_LIVE_CODE,
+        InviteCode.uses < InviteCode.max_uses,
+    )
+    .values(uses=InviteCode.uses + 1)
+    .returning(InviteCode.uses)
+    .execution_options(synchronize_session=False)
+)
 
 
 class PreviewTokenReusedError(Exception):
@@ -61,12 +74,5 @@ def set_display_name(user: User, display_name: str | None) -> None:
 
 
 async def increment_uses(session: AsyncSession, code: str) -> None:
-    """Check and increment in one statement, so that concurrent joins cannot exceed `max_uses`."""
-    uses = await session.scalar(
-        update(InviteCode)
-        .where(InviteCode.code == code, IS_LIVE_CODE, InviteCode.uses < InviteCode.max_uses)
-        .values(uses=InviteCode.uses + 1)
-        .returning(InviteCode.uses)
-    )
-    if uses is None:
+    if await session.scalar(INCREMENT_USES_STATEMENT, {"redeemed_code": code}) is None:
         raise CodeNotActiveError

@@ -8,7 +8,6 @@ from sqlalchemy import update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from alongside.clock import get_current_time
 from alongside.commit_effects import queue_job, queue_live_update
 from alongside.errors import ErrorCode, ForbiddenError, UnauthorizedError
 from alongside.gateways.live_update_bus import Topic
@@ -30,6 +29,16 @@ APPROVE = Transition([MembershipStatus.PENDING], MembershipStatus.ACTIVE)
 REMOVE = Transition([*CURRENT_STATUSES, MembershipStatus.LEFT], MembershipStatus.REMOVED)
 ALLOW_BACK = Transition([MembershipStatus.REMOVED], MembershipStatus.LEFT)
 
+INSERT_MEMBERSHIP = insert(Membership)
+ADD_SENDER_STATEMENT = INSERT_MEMBERSHIP.on_conflict_do_update(
+    index_elements=[Membership.user_id, Membership.team_id],
+    set_={
+        "status": INSERT_MEMBERSHIP.excluded.status,
+        "joined_at": INSERT_MEMBERSHIP.excluded.joined_at,
+    },
+    where=Membership.status == MembershipStatus.LEFT,
+).returning(Membership.id)
+
 
 async def lock_user(session: AsyncSession, user_id: UUID) -> User:
     """Serialize the creation of a user's memberships with itself and with account deletion."""
@@ -43,18 +52,8 @@ async def add_sender(
     session: AsyncSession, team_id: UUID, user_id: UUID, status: MembershipStatus
 ) -> bool:
     """Give `status` to a user who has no membership or has left. Return whether a row changed."""
-    values = {"status": status, "joined_at": get_current_time()}
-    membership_id = await session.scalar(
-        insert(Membership)
-        .values(team_id=team_id, user_id=user_id, role=Role.SENDER, **values)
-        .on_conflict_do_update(
-            index_elements=[Membership.user_id, Membership.team_id],
-            set_=values,
-            where=Membership.status == MembershipStatus.LEFT,
-        )
-        .returning(Membership.id)
-    )
-    return membership_id is not None
+    parameters = {"team_id": team_id, "user_id": user_id, "role": Role.SENDER, "status": status}
+    return await session.scalar(ADD_SENDER_STATEMENT, parameters) is not None
 
 
 async def leave_team(session: AsyncSession, membership: Membership) -> None:

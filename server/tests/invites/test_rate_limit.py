@@ -10,6 +10,7 @@ from alongside.gateways.invite_rate_limiter import RedisInviteRateLimiter
 from dev.server.mailbox import find_free_port
 from tests.support.invites import (
     UNKNOWN_CODE,
+    get_preview_token,
     list_membership_statuses,
     preview_code,
     redeem_code,
@@ -115,6 +116,17 @@ async def test_uncounted_attempt_does_not_join_when_redis_refuses(
 
     assert get_error(response) == (503, "service_unavailable")
     assert await list_membership_statuses(factory, invitee) == []
+
+
+async def test_previewed_join_succeeds_when_redis_refuses(
+    client, invitee, invite_code, set_redis_port
+):
+    preview_token = await get_preview_token(client, invitee, invite_code)
+    set_redis_port(find_free_port())
+
+    response = await redeem_code(client, invitee, invite_code, previewToken=preview_token)
+
+    assert response.status_code == 200
 
 
 async def test_attempt_is_unavailable_when_redis_times_out(
