@@ -1,5 +1,3 @@
-import { createSelector } from '@reduxjs/toolkit';
-
 import { getLocalDate } from '../domain/calendarDates';
 
 export const selectIsOnline = (state) => state.device.isOnline;
@@ -13,7 +11,5 @@ export const selectTimeZone = (state) => state.device.timeZone;
 
 export const selectUses24HourClock = (state) => state.device.uses24HourClock;
 
-export const selectToday = createSelector(
-  [selectNow, selectTimeZone],
-  getLocalDate,
-);
+export const selectToday = (state) =>
+  getLocalDate(selectNow(state), selectTimeZone(state));
