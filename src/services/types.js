@@ -52,8 +52,7 @@
 /**
  * @typedef {Pick<import('@react-native-async-storage/async-storage').AsyncStorageStatic,
  *   'getItem' | 'setItem' | 'removeItem' | 'getAllKeys' | 'multiGet' | 'multiRemove'>} Storage
- * @typedef {Pick<Storage, 'getItem' | 'setItem' | 'removeItem'>} SecureStorage Returns no value that
- *   a previous installation stored.
+ * @typedef {Pick<Storage, 'getItem' | 'setItem' | 'removeItem'>} SecureStorage
  */
 
 /**
