@@ -3,6 +3,7 @@ const path = require('node:path');
 const { version } = require('./package.json');
 const { findFirebaseFiles } = require('./plugins/findFirebaseFiles');
 const { readBuildSettings } = require('./plugins/readBuildSettings');
+const { withNotificationIcon } = require('./plugins/withNotificationIcon');
 
 const BACKGROUND_COLOR = '#0B5A73';
 
@@ -116,10 +117,7 @@ module.exports = {
         backgroundColor: BACKGROUND_COLOR,
       },
     ],
-    [
-      './plugins/withNotificationIcon',
-      { image: './assets/images/notification-icon.png' },
-    ],
+    [withNotificationIcon, { image: './assets/images/notification-icon.png' }],
     ...(firebaseFiles
       ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics']
       : []),

@@ -7,7 +7,7 @@ const { withDangerousMod } = require('expo/config-plugins');
 const DRAWABLE_PATH = 'app/src/main/res/drawable-xxxhdpi/notification_icon.png';
 
 /** Copies `image`, white on transparent, to the drawable that notifications use as `smallIcon`. */
-module.exports = function withNotificationIcon(config, { image }) {
+function withNotificationIcon(config, { image }) {
   return withDangerousMod(config, [
     'android',
     async (modConfig) => {
@@ -19,4 +19,6 @@ module.exports = function withNotificationIcon(config, { image }) {
       return modConfig;
     },
   ]);
-};
+}
+
+module.exports = { withNotificationIcon };

@@ -1,8 +1,7 @@
 import { Asset } from 'expo-asset';
-import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 
-import viewfinderImage from '../../../assets/art/cover-terraces.svg';
+import { Scene } from '../../../src/components/Scene';
 import { createFakeCameraViews } from '../fakes/createFakeCameraViews';
 
 import { fetchBlob } from './fetchBlob';
@@ -12,7 +11,7 @@ import recordingAsset from './recording.mp4';
 function Viewfinder({ testID, style }) {
   return (
     <View aria-hidden testID={testID} style={style}>
-      <Image source={viewfinderImage} style={StyleSheet.absoluteFill} />
+      <Scene name="terraces" style={StyleSheet.absoluteFill} />
     </View>
   );
 }
