@@ -42,13 +42,19 @@ async def create_database_if_missing(database_url: str) -> None:
 
 
 @contextmanager
-def create_temporary_database() -> Iterator[str]:
-    """Yield the address of a new, migrated database, and drop it on exit."""
+def create_empty_database() -> Iterator[str]:
+    """Yield the address of a new database, and drop it on exit."""
     database_name = f"alongside_test_{uuid4().hex}"
     asyncio.run(execute_maintenance_statement(f"CREATE DATABASE {database_name}"))
     try:
-        database_url = build_database_url(database_name)
-        upgrade_database(database_url)
-        yield database_url
+        yield build_database_url(database_name)
     finally:
         asyncio.run(execute_maintenance_statement(f"DROP DATABASE {database_name} WITH (FORCE)"))
+
+
+@contextmanager
+def create_temporary_database() -> Iterator[str]:
+    """Like `create_empty_database`, with the migrations applied."""
+    with create_empty_database() as database_url:
+        upgrade_database(database_url)
+        yield database_url

@@ -13,8 +13,8 @@ from threading import Thread
 from uuid import uuid4
 
 import uvicorn
+from fastapi import FastAPI
 from fastapi.staticfiles import StaticFiles
-from starlette.types import ASGIApp
 
 from alongside.logging_config import configure_logging
 from dev.server.application import create_dev_app
@@ -32,7 +32,7 @@ def open_listener() -> tuple[socket.socket, str]:
     return listener, f"http://127.0.0.1:{listener.getsockname()[1]}"
 
 
-def serve_app(app: ASGIApp, listener: socket.socket) -> None:
+def serve_app(app: FastAPI, listener: socket.socket) -> None:
     config = uvicorn.Config(app, log_config=None, timeout_graceful_shutdown=1)
     uvicorn.Server(config).run([listener])
 
@@ -41,7 +41,8 @@ def main(preview_directory: str) -> None:
     configure_logging(logging.WARNING)
     api_listener, api_url = open_listener()
     preview_listener, preview_url = open_listener()
-    preview_app = StaticFiles(directory=preview_directory, html=True)
+    preview_app = FastAPI()
+    preview_app.mount("/", StaticFiles(directory=preview_directory, html=True))
     Thread(target=serve_app, args=[preview_app, preview_listener], daemon=True).start()
 
     with ExitStack() as stack, suppress(KeyboardInterrupt):

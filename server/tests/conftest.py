@@ -15,6 +15,7 @@ from dev.server.fakes.identity_provider import FakeIdentityServer
 from dev.server.fakes.job_queue import FakeJobQueue
 from dev.server.fakes.live_update_bus import FakeLiveUpdateBus
 from dev.server.mailbox import find_free_port, run_mailbox
+from dev.server.processes import delete_redis_keys
 from tests.support.factory import Factory
 from tests.support.sign_in import EmailSignIn, ProviderSignIn
 
@@ -28,7 +29,7 @@ def mailbox():
 @pytest.fixture(scope="session")
 def settings(mailbox, tmp_path_factory):
     with create_temporary_database() as database_url:
-        yield Settings(
+        settings = Settings(
             database_url=database_url,
             redis_url=REDIS_URL,
             redis_key_prefix=f"alongside_test_{uuid4().hex}",
@@ -41,6 +42,8 @@ def settings(mailbox, tmp_path_factory):
             smtp_security="none",
             mail_from="Alongside <no-reply@alongside.example>",
         )
+        yield settings
+        delete_redis_keys(settings)
 
 
 @pytest.fixture(scope="session")

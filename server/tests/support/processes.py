@@ -4,7 +4,6 @@ import asyncio
 import inspect
 import sys
 from contextlib import asynccontextmanager
-from pathlib import Path
 from tempfile import TemporaryDirectory
 
 import httpx
@@ -15,7 +14,6 @@ from dev.server.processes import run_process
 
 POLL_INTERVAL_SECONDS = 0.05
 STARTUP_TIMEOUT_SECONDS = 90
-SCRIPTS_DIRECTORY = Path(sys.executable).parent
 
 
 async def wait_until(get_result, timeout_seconds=30):
@@ -51,19 +49,19 @@ def is_api_healthy(base_url):
 
 
 @asynccontextmanager
-async def run_api_process(settings, scripts_directory=SCRIPTS_DIRECTORY):
+async def run_api_process(settings, python_path=sys.executable):
     """Yield the base URL of a new API process, such as http://127.0.0.1:41234."""
     port = find_free_port()
     base_url = f"http://127.0.0.1:{port}"
-    command = [scripts_directory / "uvicorn", "alongside.main:app", f"--port={port}"]
+    command = [python_path, "-m", "uvicorn", "alongside.main:app", f"--port={port}"]
     async with run_ready_process(command, settings, lambda: is_api_healthy(base_url)):
         yield base_url
 
 
 @asynccontextmanager
-async def run_worker_process(settings, scripts_directory=SCRIPTS_DIRECTORY):
+async def run_worker_process(settings, python_path=sys.executable):
     """Run a worker with its periodic tasks. Yields a Celery client of the same broker."""
-    command = [scripts_directory / "celery", "--app=alongside.worker", "worker", "--beat"]
+    command = [python_path, "-m", "celery", "--app=alongside.worker", "worker", "--beat"]
     command += ["--concurrency=1", "--without-mingle", "--without-gossip"]
     with create_celery_app(settings) as client:
         async with run_ready_process(command, settings, lambda: client.control.ping(timeout=0.2)):
