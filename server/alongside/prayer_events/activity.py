@@ -18,12 +18,13 @@ ACTIVITY_STATEMENT = (
         User.display_name.label("sender_name"),
         User.avatar_key.label("sender_avatar_key"),
         PrayerEvent.story_id,
-        Story.title.label("story_title"),
+        # As a join condition, this comparison makes PostgreSQL's generic plan scan every story.
+        case((Story.status != StoryStatus.DELETED, Story.title)).label("story_title"),
         case((User.id.is_not(None), PrayerEvent.note)).label("note"),
         PrayerEvent.prayed_at,
     )
     .select_from(PrayerEvent)
-    .outerjoin(Story, and_(Story.id == PrayerEvent.story_id, Story.status != StoryStatus.DELETED))
+    .outerjoin(Story, Story.id == PrayerEvent.story_id)
     .outerjoin(User, and_(User.id == PrayerEvent.sender_user_id, IS_ACCOUNT_ACTIVE))
     .outerjoin(
         Membership, and_(Membership.user_id == User.id, Membership.team_id == PrayerEvent.team_id)
