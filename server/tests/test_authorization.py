@@ -31,6 +31,7 @@ from tests.support.authorization import (
     Caller,
     create_caller_accounts,
     prepare_caller,
+    store_push_messages,
 )
 from tests.support.media_files import build_photo
 
@@ -197,13 +198,16 @@ async def call_route(client, context, factory):
     accounts = await create_caller_accounts(factory)
 
     async def call_route(route, caller):
+        caller_headers = await prepare_caller(context, accounts, caller)
+        if route.path == "/push/messages":
+            await store_push_messages(context)
         return await client.request(
             route.method,
             route.path.format_map(PATH_PARAMETERS | route.path_overrides),
             params=route.query,
             json=route.body() if callable(route.body) else route.body,
             files=route.files,
-            headers=route.headers | await prepare_caller(context, accounts, caller),
+            headers=route.headers | caller_headers,
         )
 
     return call_route

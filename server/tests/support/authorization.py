@@ -3,16 +3,16 @@
 from enum import StrEnum, auto
 from uuid import uuid4
 
-from sqlalchemy import update
+from sqlalchemy import select, update
 
-from alongside.auth.sessions import authenticate_token, create_session_token
+from alongside.auth.sessions import create_session_token
 from alongside.gateways.push import PushPayload
 from alongside.media.storage import MediaVariant, get_variant_directory
 from alongside.models.media import Media, MediaPurpose, MediaType
 from alongside.models.push import PushMessageKind, PushToken
 from alongside.models.story import StoryKind, StoryStatus
 from alongside.models.team import Membership, MembershipStatus, Team
-from alongside.models.user import User
+from alongside.models.user import User, UserSession
 
 TEAM_ID = uuid4()
 OTHER_TEAM_ID = uuid4()
@@ -122,14 +122,16 @@ async def prepare_caller(context, accounts, caller):
         await session.execute(update(Team).filter_by(id=TEAM_ID).values(archived=archived))
         # A new session each time, because the previous request may have signed the account out.
         token = await create_session_token(session, context.settings, accounts[caller].id)
-        await store_push_message(context, session, token)
     return {"Authorization": f"Bearer {token}"}
 
 
-async def store_push_message(context, session, session_token):
-    user = await authenticate_token(session, context.settings, session_token)
-    push_token = PushToken(session_id=user.session_id, user_id=user.id, token="a", platform="ios")
-    await context.gateways.push.register(session, push_token)
-    await context.gateways.push.deliver(
-        session, [user.id], PushPayload(PushMessageKind.UPDATE, TEAM_ID, STORY_ID)
-    )
+async def store_push_messages(context):
+    """Give every session a message about STORY_ID, whatever the membership of its user."""
+    async with context.open_session() as session:
+        user_sessions = (await session.scalars(select(UserSession))).all()
+        for row in user_sessions:
+            token = PushToken(session_id=row.id, user_id=row.user_id, token="a", platform="ios")
+            await context.gateways.push.register(session, token)
+        payload = PushPayload(PushMessageKind.UPDATE, TEAM_ID, STORY_ID)
+        user_ids = [row.user_id for row in user_sessions]
+        await context.gateways.push.deliver(session, user_ids, payload)
