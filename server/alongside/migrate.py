@@ -3,7 +3,7 @@
 from alembic import command
 from alembic.config import Config
 
-from alongside.settings import Settings
+from alongside.settings import load_settings
 
 
 def create_alembic_config(database_url: str) -> Config:
@@ -17,4 +17,4 @@ def upgrade_database(database_url: str) -> None:
 
 
 def main() -> None:
-    upgrade_database(Settings().database_url)
+    upgrade_database(load_settings().database_url)
