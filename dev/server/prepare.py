@@ -3,7 +3,6 @@
 import asyncio
 import sys
 
-from asyncpg import PostgresError
 from redis import Redis, RedisError
 from sqlalchemy.exc import SQLAlchemyError
 
@@ -23,7 +22,7 @@ def main() -> None:
     settings = DevSettings()
     try:
         asyncio.run(create_database_if_missing(settings.database_url))
-    except (OSError, ValueError, PostgresError, SQLAlchemyError) as error:
+    except (OSError, ValueError, SQLAlchemyError) as error:
         sys.exit(describe_connection_failure("PostgreSQL", "DATABASE_URL", error))
     try:
         Redis.from_url(settings.redis_url, socket_timeout=CONNECT_TIMEOUT_SECONDS).ping()
