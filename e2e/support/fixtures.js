@@ -21,28 +21,30 @@ export const test = baseTest.extend({
     const contexts = [];
     const pageErrors = [];
 
-    await provideFixture(async ({ account, link, ...contextOptions } = {}) => {
-      const context = await browser.newContext(contextOptions);
-      contexts.push(context);
-      await context.addInitScript(setApiUrl, process.env.E2E_API_URL);
-      await installOfflineSwitch(context);
-      // Under `npm run dev`, saving any file would otherwise reload the page during a test.
-      await context.routeWebSocket(METRO_SOCKET_PATTERN, () => {});
+    await provideFixture(
+      async ({ account, link, hasTools, ...contextOptions } = {}) => {
+        const context = await browser.newContext(contextOptions);
+        contexts.push(context);
+        await context.addInitScript(setApiUrl, process.env.E2E_API_URL);
+        await installOfflineSwitch(context);
+        // Under `npm run dev`, saving any file would otherwise reload the page during a test.
+        await context.routeWebSocket(METRO_SOCKET_PATTERN, () => {});
 
-      const page = await context.newPage();
-      page.on('pageerror', (error) => pageErrors.push(error.stack));
-      const query = new URLSearchParams({
-        tools: 'off',
-        ...(link && { link }),
-      });
-      await page.goto(`${process.env.E2E_APP_URL}/?${query}`);
-      expect(pageErrors, 'uncaught errors at startup').toEqual([]);
-      await waitForApp(page);
-      if (account) {
-        await startSession(page, account);
-      }
-      return page;
-    });
+        const page = await context.newPage();
+        page.on('pageerror', (error) => pageErrors.push(error.stack));
+        const query = new URLSearchParams({
+          tools: hasTools ? 'on' : 'off',
+          ...(link && { link }),
+        });
+        await page.goto(`${process.env.E2E_APP_URL}/?${query}`);
+        expect(pageErrors, 'uncaught errors at startup').toEqual([]);
+        await waitForApp(page);
+        if (account) {
+          await startSession(page, account);
+        }
+        return page;
+      },
+    );
 
     await Promise.all(contexts.map((context) => context.close()));
     expect(pageErrors, 'uncaught errors in the app').toEqual([]);

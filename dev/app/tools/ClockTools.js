@@ -2,6 +2,7 @@ import moment from 'moment-timezone';
 
 import { useServices } from '../../../src/utils/hooks/useServices';
 
+import { changeSystemSetting } from './changeSystemSetting';
 import { formatClockTime } from './formatClockTime';
 import { usePolledValue } from './usePolledValue';
 
@@ -16,12 +17,8 @@ export function ClockTools() {
   const currentTime = usePolledValue(() => formatClockTime(clock));
   const nextReminder = usePolledValue(() => notifications.getScheduled()[0]);
 
-  // As on a phone, the zone changes while the app is in the background.
-  function changeTimeZone(event) {
-    appState.setForeground(false);
-    clock.setTimeZone(event.target.value);
-    appState.setForeground(true);
-  }
+  const changeTimeZone = ({ target }) =>
+    changeSystemSetting(appState, () => clock.setTimeZone(target.value));
 
   return (
     <section>

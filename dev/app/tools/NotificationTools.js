@@ -1,5 +1,6 @@
 import { useServices } from '../../../src/utils/hooks/useServices';
 
+import { changeSystemSetting } from './changeSystemSetting';
 import { formatClockTime } from './formatClockTime';
 import { usePolledValue } from './usePolledValue';
 
@@ -31,16 +32,29 @@ function DisplayedNotification({ id, title, body, actions = [] }) {
 }
 
 export function NotificationTools() {
-  const { clock, notifications } = useServices();
+  const { appState, clock, notifications } = useServices();
   const permission = usePolledValue(notifications.getPermission);
   const displayed = usePolledValue(notifications.getDisplayed) ?? [];
   const scheduled = usePolledValue(notifications.getScheduled) ?? [];
+
+  const changePermission = ({ target }) =>
+    changeSystemSetting(appState, () =>
+      notifications.setPermission(target.value),
+    );
 
   return (
     <section>
       <header>
         <h2>Notifications</h2>
-        <small>Permission {permission}</small>
+        <select
+          aria-label="Notification permission"
+          value={permission ?? 'undetermined'}
+          onChange={changePermission}
+        >
+          <option value="undetermined">Not asked</option>
+          <option value="granted">Allowed</option>
+          <option value="denied">Denied</option>
+        </select>
       </header>
       {displayed.map((notification) => (
         <DisplayedNotification key={notification.id} {...notification} />
