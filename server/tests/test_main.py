@@ -12,8 +12,7 @@ from sqlalchemy import text
 from dev.server.processes import build_environment
 from tests.support.factory import Factory
 from tests.support.live_updates import open_websocket
-from tests.support.observed_process import run_observed_api_process
-from tests.support.processes import SCRIPTS_DIRECTORY
+from tests.support.observed_process import API_COMMAND, run_observed_api_process
 from tests.support.responses import get_error
 
 DISPLAY_NAME = "Wilhelmina"
@@ -71,7 +70,7 @@ async def traffic(app, settings, tmp_path_factory):
 
 
 def run_api_until_exit(environment):
-    command = [SCRIPTS_DIRECTORY / "uvicorn", "alongside.main:app", "--port=0"]
+    command = [*API_COMMAND, "--port=0"]
     return subprocess.run(command, env=environment, capture_output=True, text=True, timeout=90)
 
 

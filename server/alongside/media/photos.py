@@ -7,7 +7,7 @@ from PIL import Image, ImageCms, ImageOps, UnidentifiedImageError
 from pillow_heif import register_heif_opener
 
 from alongside.errors import ErrorCode, InvalidInputError
-from alongside.media.storage import MediaVariant
+from alongside.media.variants import MediaVariant
 
 register_heif_opener()
 

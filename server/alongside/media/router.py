@@ -12,7 +12,8 @@ from alongside.media.access import require_readable_media
 from alongside.media.multipart import FILE_FIELD_NAME, stream_file_field
 from alongside.media.schemas import UploadedMedia
 from alongside.media.service import store_upload
-from alongside.media.storage import MediaVariant, get_variant_directory
+from alongside.media.storage import get_variant_path
+from alongside.media.variants import MediaVariant
 from alongside.models.media import MediaPurpose
 
 router = APIRouter(tags=["media"])
@@ -52,7 +53,7 @@ async def get_media(
     key: UUID, variant: MediaVariant, user: CurrentUser, session: DbSession, context: Context
 ) -> FileResponse:
     await require_readable_media(session, user.id, key)
-    path = get_variant_directory(context.settings, key) / variant
+    path = get_variant_path(context.settings, key, variant)
     if not await aiofiles.os.path.exists(path):
         raise NotFoundError(ErrorCode.MEDIA_NOT_FOUND, f"key={key} has no variant={variant}")
     return FileResponse(

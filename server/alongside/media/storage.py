@@ -1,36 +1,21 @@
 """The layout on disk: MEDIA_DIRECTORY/<key>/<variant>."""
 
-import os
 import shutil
 from contextlib import suppress
 from datetime import datetime
-from enum import StrEnum
 from pathlib import Path
 from uuid import UUID
 
+from alongside.media.variants import MediaVariant
 from alongside.settings import Settings
-
-
-class MediaVariant(StrEnum):
-    """A stored file. The JPEG variants of a video hold its poster frame."""
-
-    FULL = "full.jpg"
-    CARD = "card.jpg"
-    VIDEO = "video.mp4"
 
 
 def get_variant_directory(settings: Settings, key: UUID) -> Path:
     return settings.media_directory / str(key)
 
 
-def flush_variants(variant_directory: Path) -> None:
-    for path in variant_directory.iterdir():
-        with path.open("rb+") as file:
-            os.fsync(file)
-
-
-def count_variant_bytes(variant_directory: Path) -> int:
-    return sum(path.stat().st_size for path in variant_directory.iterdir())
+def get_variant_path(settings: Settings, key: UUID, variant: MediaVariant) -> Path:
+    return get_variant_directory(settings, key) / variant
 
 
 def delete_variants(settings: Settings, key: UUID) -> None:

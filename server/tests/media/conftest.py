@@ -1,8 +1,7 @@
-from uuid import UUID
-
 import pytest
 
-from tests.support.media_files import build_photo
+from alongside.media.storage import get_variant_directory, get_variant_path
+from alongside.media.variants import MediaVariant
 
 
 @pytest.fixture
@@ -16,22 +15,25 @@ def upload_file(client):
 
 
 @pytest.fixture
-def create_media(upload_file):
-    """A function that uploads `content`, by default a photo, and returns its key."""
+def store_media(factory, settings):
+    """A function that arranges a row and its files without a conversion, and returns the key."""
 
-    async def create_media(account, content=None, purpose="story"):
-        response = await upload_file(account, content or build_photo(), purpose)
-        return UUID(response.raise_for_status().json()["key"])
+    async def store_media(account, variants=MediaVariant, **overrides):
+        media = await factory.create_media(account, **overrides)
+        get_variant_directory(settings, media.key).mkdir()
+        for variant in variants:
+            get_variant_path(settings, media.key, variant).write_bytes(bytes(10_000))
+        return media.key
 
-    return create_media
+    return store_media
 
 
 @pytest.fixture
-def convert_file(client, create_media, goer, team):
+def convert_file(client, upload_file, goer, team):
     """A function that uploads `content` and returns the bytes that are served for `variant`."""
 
     async def convert_file(content, variant):
-        key = await create_media(goer, content)
+        key = (await upload_file(goer, content)).raise_for_status().json()["key"]
         response = await client.get(f"/media/{key}/{variant}", headers=goer.headers)
         return response.raise_for_status().content
 

@@ -7,7 +7,6 @@ from alongside.models.media import MediaPurpose
 from alongside.models.story import StoryStatus
 from alongside.models.team import MembershipStatus, Team
 from alongside.models.user import User
-from tests.support.media_files import build_video
 
 OUTSIDER_STATUSES = {
     "anonymous": 401,
@@ -48,9 +47,9 @@ async def get_statuses(client, factory, goer, team, sender):
 
 
 @pytest.fixture
-def create_avatar(factory, create_media):
+def create_avatar(factory, store_media):
     async def create_avatar(account):
-        key = await create_media(account, purpose="avatar")
+        key = await store_media(account, purpose="avatar")
         await factory.update_row(User, account.id, avatar_key=key)
         return key
 
@@ -59,9 +58,9 @@ def create_avatar(factory, create_media):
 
 @pytest.mark.parametrize("column_name", ["cover_key", "media_key"])
 async def test_published_story_media_is_readable_by_active_members_only(
-    factory, create_media, get_statuses, goer, team, column_name
+    factory, store_media, get_statuses, goer, team, column_name
 ):
-    key = await create_media(goer)
+    key = await store_media(goer)
     await factory.create_story(team, **{column_name: key})
 
     statuses = await get_statuses(key)
@@ -71,9 +70,9 @@ async def test_published_story_media_is_readable_by_active_members_only(
 
 @pytest.mark.parametrize("status", [StoryStatus.DRAFT, StoryStatus.DELETED])
 async def test_unpublished_story_media_is_readable_by_its_uploader_only(
-    factory, create_media, get_statuses, goer, team, story, status
+    factory, store_media, get_statuses, goer, team, story, status
 ):
-    key = await create_media(goer)
+    key = await store_media(goer)
     await factory.create_story(team, cover_key=key, status=status)
 
     statuses = await get_statuses(key)
@@ -120,9 +119,9 @@ async def test_avatar_of_a_deleted_account_is_not_readable(
 
 
 async def test_story_media_of_a_closed_team_is_not_readable(
-    factory, create_media, get_statuses, goer, team
+    factory, store_media, get_statuses, goer, team
 ):
-    key = await create_media(goer)
+    key = await store_media(goer)
     await factory.create_story(team, cover_key=key)
     await factory.update_row(Team, team.id, archived=True)
 
@@ -139,9 +138,9 @@ async def test_goer_avatar_of_a_closed_team_is_not_readable(
 
 
 async def test_range_request_by_a_removed_member_is_refused(
-    client, factory, create_media, goer, team
+    client, factory, store_media, goer, team
 ):
-    key = await create_media(goer, build_video())
+    key = await store_media(goer)
     await factory.create_story(team, media_key=key)
     removed_sender = await factory.create_sender(team, MembershipStatus.REMOVED)
 
@@ -152,16 +151,16 @@ async def test_range_request_by_a_removed_member_is_refused(
     assert response.status_code == 404
 
 
-async def test_upload_of_another_user_cannot_be_attached(context, create_media, goer, sender):
-    key = await create_media(sender, purpose="avatar")
+async def test_upload_of_another_user_cannot_be_attached(context, store_media, goer, sender):
+    key = await store_media(sender, purpose="avatar")
 
     async with context.open_session() as session:
         with pytest.raises(InvalidInputError):
             await require_own_media(session, goer.id, key, MediaPurpose.AVATAR)
 
 
-async def test_upload_cannot_be_attached_for_another_purpose(context, create_media, goer):
-    key = await create_media(goer, purpose="avatar")
+async def test_upload_cannot_be_attached_for_another_purpose(context, store_media, goer):
+    key = await store_media(goer, purpose="avatar")
 
     async with context.open_session() as session:
         with pytest.raises(InvalidInputError):

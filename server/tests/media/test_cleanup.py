@@ -27,17 +27,17 @@ def create_directory(context, name):
 
 
 async def test_unreferenced_upload_is_deleted_after_a_day(
-    context, factory, create_media, goer, list_media_paths
+    context, factory, store_media, goer, list_media_paths
 ):
-    await create_media(goer)
+    await store_media(goer)
 
     await run_cleanup_after(context, timedelta(hours=25))
 
     assert (list_media_paths(), await factory.list_rows(Media)) == ([], [])
 
 
-async def test_recent_unreferenced_upload_is_kept(context, create_media, goer, list_media_paths):
-    await create_media(goer)
+async def test_recent_unreferenced_upload_is_retained(context, store_media, goer, list_media_paths):
+    await store_media(goer)
 
     await run_cleanup_after(context, timedelta(hours=23))
 
@@ -45,26 +45,28 @@ async def test_recent_unreferenced_upload_is_kept(context, create_media, goer, l
 
 
 @pytest.mark.parametrize("column_name", ["cover_key", "media_key"])
-async def test_story_media_is_kept(
-    context, factory, create_media, goer, team, list_media_paths, column_name
+async def test_story_media_is_retained(
+    context, factory, store_media, goer, team, list_media_paths, column_name
 ):
-    await factory.create_story(team, **{column_name: await create_media(goer)})
+    await factory.create_story(team, **{column_name: await store_media(goer)})
 
     await run_cleanup_after(context, timedelta(days=30))
 
     assert len(list_media_paths()) == 1
 
 
-async def test_current_avatar_is_kept(context, factory, create_media, goer, list_media_paths):
-    await factory.update_row(User, goer.id, avatar_key=await create_media(goer, purpose="avatar"))
+async def test_current_avatar_is_retained(context, factory, store_media, goer, list_media_paths):
+    await factory.update_row(User, goer.id, avatar_key=await store_media(goer, purpose="avatar"))
 
     await run_cleanup_after(context, timedelta(days=30))
 
     assert len(list_media_paths()) == 1
 
 
-async def test_upload_that_is_being_attached_is_kept(context, create_media, goer, list_media_paths):
-    key = await create_media(goer)
+async def test_upload_that_is_being_attached_is_retained(
+    context, store_media, goer, list_media_paths
+):
+    key = await store_media(goer)
 
     async with context.open_session() as session:
         await require_own_media(session, goer.id, key, MediaPurpose.STORY)
@@ -74,9 +76,9 @@ async def test_upload_that_is_being_attached_is_kept(context, create_media, goer
 
 
 async def test_files_of_a_deleted_story_are_deleted(
-    client, context, factory, create_media, goer, team, list_media_paths
+    client, context, factory, store_media, goer, team, list_media_paths
 ):
-    key = await create_media(goer)
+    key = await store_media(goer)
     update = await factory.create_story(team, kind=StoryKind.UPDATE, media_key=key)
     await client.delete(f"/stories/{update.id}", headers=goer.headers)
 
@@ -86,10 +88,10 @@ async def test_files_of_a_deleted_story_are_deleted(
 
 
 async def test_files_of_a_deleted_account_are_deleted_with_its_purge(
-    client, context, factory, create_media, goer, team, list_media_paths
+    client, context, factory, store_media, goer, team, list_media_paths
 ):
-    await factory.create_story(team, cover_key=await create_media(goer))
-    await factory.update_row(User, goer.id, avatar_key=await create_media(goer, purpose="avatar"))
+    await factory.create_story(team, cover_key=await store_media(goer))
+    await factory.update_row(User, goer.id, avatar_key=await store_media(goer, purpose="avatar"))
     await client.delete("/me", headers=goer.headers)
 
     await run_cleanup_after(context, timedelta(hours=2))
@@ -105,7 +107,7 @@ async def test_directory_without_a_row_is_deleted(context, list_media_paths):
     assert list_media_paths() == []
 
 
-async def test_directory_of_a_conversion_in_progress_is_kept(context, list_media_paths):
+async def test_directory_of_a_conversion_in_progress_is_retained(context, list_media_paths):
     directory = create_directory(context, str(uuid4()))
 
     await run_cleanup(context)
@@ -113,7 +115,7 @@ async def test_directory_of_a_conversion_in_progress_is_kept(context, list_media
     assert list_media_paths() == [directory]
 
 
-async def test_directory_whose_name_is_not_a_key_is_kept(context, list_media_paths):
+async def test_directory_whose_name_is_not_a_key_is_retained(context, list_media_paths):
     directory = create_directory(context, "lost+found")
 
     await run_cleanup_after(context, timedelta(days=30))

@@ -3,13 +3,12 @@ from uuid import uuid4
 import pytest
 from httpx import ASGITransport, AsyncClient
 
-from tests.support.media_files import build_video
 from tests.support.responses import get_error
 
 
 @pytest.fixture
-async def video_key(create_media, goer, team):
-    return await create_media(goer, build_video())
+async def video_key(store_media, goer, team):
+    return await store_media(goer, media_type="video")
 
 
 async def test_range_request_returns_the_requested_bytes(client, goer, video_key):
@@ -29,7 +28,7 @@ async def test_range_beyond_the_end_is_refused(client, goer, video_key):
     assert response.status_code == 416
 
 
-async def test_media_is_kept_out_of_http_caches(client, goer, video_key):
+async def test_media_is_not_cacheable(client, goer, video_key):
     response = await client.get(f"/media/{video_key}/card.jpg", headers=goer.headers)
 
     assert response.headers["Cache-Control"] == "private, no-store"
@@ -44,8 +43,8 @@ async def test_media_is_not_compressed(client, goer, video_key, variant):
     assert "Content-Encoding" not in response.raise_for_status().headers
 
 
-async def test_photo_has_no_video_variant(client, create_media, goer, team):
-    key = await create_media(goer)
+async def test_photo_has_no_video_variant(client, store_media, goer, team):
+    key = await store_media(goer, variants=["full.jpg", "card.jpg"])
 
     response = await client.get(f"/media/{key}/video.mp4", headers=goer.headers)
 

@@ -47,7 +47,6 @@ async def test_heic_photo_with_orientation_tag_is_rotated_once(convert_file):
     assert open_image(await convert_file(photo, "full.jpg")).size == (64, 128)
 
 
-@pytest.mark.parametrize("variant", ["full.jpg", "card.jpg"])
 @pytest.mark.parametrize(
     ("image_format", "metadata_name"),
     [
@@ -61,14 +60,17 @@ async def test_heic_photo_with_orientation_tag_is_rotated_once(convert_file):
         ("GIF", "comment"),
     ],
 )
-async def test_location_in_metadata_is_not_served(
-    convert_file, image_format, metadata_name, variant
+async def test_location_in_metadata_is_in_neither_variant(
+    upload_file, goer, settings, image_format, metadata_name
 ):
     metadata = {metadata_name: build_exif() if metadata_name == "exif" else LOCATION}
     photo = build_photo(image_format=image_format, **metadata)
     assert LOCATION in photo
 
-    assert LOCATION not in await convert_file(photo, variant)
+    await upload_file(goer, photo)
+
+    variant_paths = settings.media_directory.glob("*/*")
+    assert [LOCATION in path.read_bytes() for path in variant_paths] == [False, False]
 
 
 async def test_motion_photo_trailer_is_not_served(convert_file):

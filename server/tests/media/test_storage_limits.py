@@ -3,27 +3,16 @@ import asyncio
 import pytest
 
 from alongside.media.service import MAX_STORED_AVATAR_COUNT
-from alongside.models.media import Media, MediaPurpose, MediaType
+from alongside.models.media import Media, MediaPurpose
 from tests.support.media_files import build_photo
 from tests.support.responses import get_error
 
 pytestmark = pytest.mark.usefixtures("team")
 
 
-async def insert_media(factory, account, purpose, byte_count=1):
-    await factory.insert_row(
-        Media(
-            uploader_user_id=account.id,
-            purpose=purpose,
-            media_type=MediaType.PHOTO,
-            byte_count=byte_count,
-        )
-    )
-
-
 async def fill_team_storage(factory, goer, free_byte_count):
     byte_count = factory.context.settings.team_storage_limit_bytes - free_byte_count
-    await insert_media(factory, goer, MediaPurpose.STORY, byte_count)
+    await factory.create_media(goer, purpose=MediaPurpose.STORY, byte_count=byte_count)
 
 
 async def test_upload_beyond_the_team_limit_is_refused_and_not_stored(
@@ -63,7 +52,7 @@ async def test_account_without_a_team_can_upload_an_avatar(factory, upload_file)
 
 async def test_avatar_upload_beyond_the_count_limit_is_refused(factory, upload_file, sender):
     for _ in range(MAX_STORED_AVATAR_COUNT):
-        await insert_media(factory, sender, MediaPurpose.AVATAR)
+        await factory.create_media(sender, purpose=MediaPurpose.AVATAR)
 
     response = await upload_file(sender, build_photo(), purpose="avatar")
 

@@ -1,13 +1,8 @@
 import asyncio
-import resource
-from contextlib import contextmanager
-from io import BytesIO
 
 import pytest
-from structlog.testing import capture_logs
 
 from alongside.limits import MAX_UPLOAD_BYTES
-from alongside.media.videos import convert_video
 from alongside.models.media import Media
 from tests.support.media_files import build_photo, build_video
 from tests.support.multipart import BODY_END, MULTIPART_HEADERS, PART_START
@@ -38,19 +33,6 @@ class RecordingBody:
             yield chunk
 
 
-@contextmanager
-def limit_file_size(byte_count):
-    """Make every write beyond `byte_count` fail, as on a full disk."""
-    soft_limit, hard_limit = resource.getrlimit(resource.RLIMIT_FSIZE)
-    resource.setrlimit(resource.RLIMIT_FSIZE, (byte_count, hard_limit))
-    try:
-        # The limit also applies to the file in which pytest captures output.
-        with capture_logs():
-            yield
-    finally:
-        resource.setrlimit(resource.RLIMIT_FSIZE, (soft_limit, hard_limit))
-
-
 async def test_upload_returns_the_key_and_media_type(upload_file, goer, factory):
     response = await upload_file(goer, build_photo())
 
@@ -64,8 +46,8 @@ async def test_media_type_comes_from_the_content_and_not_from_its_label(upload_f
     assert response.json()["mediaType"] == "video"
 
 
-async def test_original_is_not_stored(create_media, goer, list_media_paths):
-    await create_media(goer)
+async def test_original_is_not_stored(upload_file, goer, list_media_paths):
+    await upload_file(goer, build_photo())
 
     [variant_directory] = list_media_paths()
     assert {path.name for path in variant_directory.iterdir()} == {"full.jpg", "card.jpg"}
@@ -167,30 +149,3 @@ async def test_no_database_connection_is_held_while_the_body_arrives(post_body, 
     await post_body(generate_body())
 
     assert connection_counts == [0, 0, 0]
-
-
-@pytest.mark.parametrize(
-    "build_content",
-    [
-        pytest.param(lambda: build_video(duration_seconds=10), id="original"),
-        # The PNG is smaller than the limit, and its JPEG variant is larger.
-        pytest.param(lambda: build_photo((2048, 2048), "PNG"), id="variant"),
-    ],
-)
-async def test_disk_write_error_answers_503_and_stores_nothing(
-    upload_file, goer, factory, list_media_paths, build_content
-):
-    content = build_content()
-
-    with limit_file_size(22_000):
-        response = await upload_file(goer, content)
-
-    assert get_error(response) == (503, "service_unavailable")
-    assert (list_media_paths(), await factory.list_rows(Media)) == ([], [])
-
-
-def test_disk_write_error_while_remuxing_is_not_reported_as_a_corrupt_video(tmp_path):
-    video = BytesIO(build_video(duration_seconds=10))
-
-    with limit_file_size(22_000), pytest.raises(OSError, match="File too large"):
-        convert_video(video, tmp_path / "video.mp4")

@@ -74,7 +74,7 @@ async def test_served_video_decodes_to_the_uploaded_frames(convert_file, codec, 
     assert [frame.to_image() for frame in open_video(content).decode(video=0)] == expected_images
 
 
-async def test_audio_is_kept(convert_file):
+async def test_audio_is_retained(convert_file):
     content = await convert_file(build_video(audio_codec="aac"), "video.mp4")
 
     assert sum(frame.samples for frame in open_video(content).decode(audio=0)) >= 8000
@@ -114,7 +114,7 @@ async def test_sei_user_data_in_the_hevc_header_is_not_served(convert_file):
 
 
 @pytest.mark.parametrize("container_format", ["mp4", "mov"])
-async def test_rotation_is_kept(convert_file, container_format):
+async def test_rotation_is_retained(convert_file, container_format):
     video = build_video(rotation=-90, container_format=container_format)
 
     content = await convert_file(video, "video.mp4")

@@ -106,7 +106,9 @@ async def test_only_the_newest_message_per_team_is_listed(
     assert sorted(story_ids) == sorted(str(update.id) for update in updates)
 
 
-async def test_deleted_update_gives_way_to_the_previous_message(client, factory, team, sender):
+async def test_previous_message_is_listed_if_the_newest_update_is_deleted(
+    client, factory, team, sender
+):
     previous_update = await deliver_update(factory, team)
     deleted_update = await deliver_update(factory, team)
 
@@ -161,7 +163,7 @@ async def test_acknowledging_also_discards_older_messages_of_the_team(
     assert await list_messages(client, sender) == []
 
 
-async def test_acknowledging_keeps_a_newer_message(client, factory, team, sender):
+async def test_acknowledging_retains_a_newer_message(client, factory, team, sender):
     await deliver_update(factory, team)
     messages = await list_messages(client, sender)
     newer_update = await deliver_update(factory, team)
@@ -171,7 +173,7 @@ async def test_acknowledging_keeps_a_newer_message(client, factory, team, sender
     assert await list_story_ids(client, sender) == [str(newer_update.id)]
 
 
-async def test_acknowledging_keeps_an_older_message_of_another_team(
+async def test_acknowledging_retains_an_older_message_of_another_team(
     client, factory, team, second_team, sender
 ):
     older_update = await deliver_update(factory, second_team)
@@ -183,7 +185,7 @@ async def test_acknowledging_keeps_an_older_message_of_another_team(
     assert await list_story_ids(client, sender) == [str(older_update.id)]
 
 
-async def test_acknowledging_keeps_the_message_of_another_device(
+async def test_acknowledging_retains_the_message_of_another_device(
     client, factory, team, sender, second_device
 ):
     update = await deliver_update(factory, team)

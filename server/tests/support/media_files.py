@@ -8,6 +8,9 @@ from tempfile import TemporaryDirectory
 
 import av
 from PIL import Image
+from pillow_heif import register_heif_opener
+
+register_heif_opener()
 
 AUDIO_SAMPLE_RATE = 8000
 AUDIO_FRAME_SAMPLE_COUNT = 1024

@@ -1,18 +1,16 @@
 """Runs the production API as a process whose output and resource use a test can read."""
 
 import asyncio
+import sys
 from contextlib import asynccontextmanager, suppress
 from dataclasses import dataclass
 from pathlib import Path
 
 from dev.server.mailbox import find_free_port
 from dev.server.processes import build_environment
-from tests.support.processes import (
-    SCRIPTS_DIRECTORY,
-    STARTUP_TIMEOUT_SECONDS,
-    is_api_healthy,
-    wait_until,
-)
+from tests.support.processes import STARTUP_TIMEOUT_SECONDS, is_api_healthy, wait_until
+
+API_COMMAND = (sys.executable, "-m", "uvicorn", "alongside.main:app")
 
 
 @dataclass
@@ -40,7 +38,8 @@ async def run_observed_api_process(settings, log_path):
     port = find_free_port()
     with log_path.open("wb") as log_file:
         process = await asyncio.create_subprocess_exec(
-            *[SCRIPTS_DIRECTORY / "uvicorn", "alongside.main:app", f"--port={port}"],
+            *API_COMMAND,
+            f"--port={port}",
             env=build_environment(settings),
             stdout=log_file,
             stderr=log_file,
