@@ -99,6 +99,9 @@ export const avatarColors = [
   '#BFE0F0',
 ];
 
+/** Apple and Google prescribe these for their sign-in buttons. */
+export const providerButtonColors = { background: '#FFFFFF', label: '#000000' };
+
 export const fontFamilies = {
   display: 'AmaticSC_700Bold',
   light: 'SourceSans3_300Light',

@@ -4,13 +4,18 @@ import { i18n } from '../i18n';
 import { cacheUpdated } from '../reducers/cache';
 import { pendingEventsLoaded } from '../reducers/pendingEvents';
 import {
+  revocationStarted,
   sessionEnded,
   sessionReadFailed,
   sessionRejected,
   sessionStarted,
 } from '../reducers/session';
 import { toastShown } from '../reducers/toast';
-import { selectProfile, selectUserId } from '../selectors/session';
+import {
+  selectIsRevoking,
+  selectProfile,
+  selectUserId,
+} from '../selectors/session';
 
 import {
   deleteCredentials,
@@ -115,6 +120,7 @@ export function eraseLocalAccount(userId) {
 export function signOut() {
   return async (dispatch, getState) => {
     const userId = selectUserId(getState());
+    dispatch(revocationStarted());
     const revocation = dispatch(
       callEndpoint(api.endpoints.revokeCurrentSession),
     );
@@ -128,7 +134,11 @@ export function signOut() {
 export function addSessionListeners(startListening) {
   startListening({
     actionCreator: sessionRejected,
-    async effect(action, { dispatch }) {
+    async effect(action, { dispatch, getState }) {
+      // Other requests get 401 as soon as the server revokes the session, before it answers.
+      if (selectIsRevoking(getState())) {
+        return;
+      }
       await dispatch(endSession());
       dispatch(
         toastShown({

@@ -58,7 +58,10 @@ const persistTransforms = {
   ],
 };
 
-const unpersistedFields = { notifications: ['requestedWalk', 'settings'] };
+const unpersistedFields = {
+  notifications: ['requestedWalk', 'settings'],
+  signIn: ['linkAttempt'],
+};
 
 function createSliceReducer(slice, storage) {
   const reducer = USER_INDEPENDENT_SLICES.includes(slice)

@@ -16,8 +16,19 @@ export const sessionSlice = createSlice({
     }),
     sessionEnded: () => ({ status: 'signedOut', ...NO_CREDENTIALS }),
     sessionReadFailed: () => ({ status: 'unreadable', ...NO_CREDENTIALS }),
+    revocationStarted(state) {
+      state.isRevoking = true;
+    },
+    revocationFailed(state) {
+      state.isRevoking = false;
+    },
   },
 });
 
-export const { sessionStarted, sessionEnded, sessionReadFailed } =
-  sessionSlice.actions;
+export const {
+  sessionStarted,
+  sessionEnded,
+  sessionReadFailed,
+  revocationStarted,
+  revocationFailed,
+} = sessionSlice.actions;

@@ -2,7 +2,8 @@
 export const ROUTES = {
   welcome: 'Welcome',
   emailEntry: 'EmailEntry',
-  signInCode: 'SignInCode',
+  signInCode: 'SignInCode', // email
+  signInLink: 'SignInLink',
   sessionError: 'SessionError',
 
   // The two paths for a new account, and the tabs for any other.

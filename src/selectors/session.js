@@ -7,6 +7,9 @@ export const selectToken = (state) => state.session.token;
 
 export const selectUserId = (state) => state.session.userId;
 
+/** True while the user's own sign-out or account deletion awaits the server. */
+export const selectIsRevoking = (state) => Boolean(state.session.isRevoking);
+
 /** Null until the first refresh when the persisted copy could not be read. */
 export const selectProfile = (state) => state.profile.value;
 
