@@ -9,7 +9,13 @@ import { useRequest } from '../../utils/hooks/useRequest';
  * A ConfirmationSheet that dispatches `createRequest()`. It shows a failure in place, and on
  * success shows `toast` and closes.
  */
-export function RequestSheet({ createRequest, toast, onClose, ...sheetProps }) {
+export function RequestSheet({
+  createRequest,
+  toast,
+  onSuccess,
+  onClose,
+  ...sheetProps
+}) {
   const dispatch = useDispatch();
   const { isPending, error, sendRequest, clearError } = useRequest();
 
@@ -24,6 +30,7 @@ export function RequestSheet({ createRequest, toast, onClose, ...sheetProps }) {
         dispatch(toastShown(toast));
       }
       onClose();
+      onSuccess?.();
     }
   }
 

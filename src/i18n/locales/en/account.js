@@ -1,4 +1,37 @@
+import { help } from './help';
+import { settings } from './settings';
+import { signIn } from './signIn';
+
 export const account = {
+  ...signIn,
+  ...settings,
+  help,
+  signOutSheet: {
+    title: 'Sign out of this phone?',
+    message:
+      'Your stories and reminders leave this phone. They come back when you sign in again.',
+    unsentTitle: "Signing out erases what hasn't been sent",
+    unsent: {
+      prayers_one: '{{count}} prayer is still waiting to be sent.',
+      prayers_other: '{{count}} prayers are still waiting to be sent.',
+      stretches_one: 'A change to a stretch is still waiting to be sent.',
+      stretches_other:
+        'Changes to your stretches are still waiting to be sent.',
+      storyDrafts_one: '{{count}} story draft is only on this phone.',
+      storyDrafts_other: '{{count}} story drafts are only on this phone.',
+      noteDrafts_one: '{{count}} unfinished note is only on this phone.',
+      noteDrafts_other: '{{count}} unfinished notes are only on this phone.',
+    },
+    confirm: 'Sign me out',
+    confirmDespiteWarning: 'Sign out anyway',
+  },
+  recovery: {
+    title: 'Something went wrong',
+    message:
+      "It wasn't anything you did. Your saved prayers and drafts are still here.",
+    restart: 'Start again',
+    signOut: 'Sign out',
+  },
   reportSheet: {
     story: {
       title: 'Report this story?',

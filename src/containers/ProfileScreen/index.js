@@ -1,0 +1,63 @@
+import Eye from 'lucide-react-native/icons/eye';
+import { useTranslation } from 'react-i18next';
+import { useSelector } from 'react-redux';
+
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { NavigationHeader } from '../../components/NavigationHeader';
+import { Screen } from '../../components/Screen';
+import { TextField } from '../../components/TextField';
+import { MAX_DISPLAY_NAME_LENGTH } from '../../domain/limits';
+import { selectGoerTeam } from '../../selectors/teams';
+
+import { AvatarField } from './AvatarField';
+import { DiscardGuard } from './DiscardGuard';
+import { useProfileForm } from './useProfileForm';
+
+export function ProfileScreen({ onClose }) {
+  const { t } = useTranslation('profile');
+  const form = useProfileForm();
+  const isGoer = Boolean(useSelector(selectGoerTeam));
+
+  const footer = (
+    <>
+      {form.saveError && <Banner variant="error" message={form.saveError} />}
+      <Button
+        label={t('common:save')}
+        isBusy={form.isSaving}
+        onPress={form.hasChanges ? form.submitForm : onClose}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      header={<NavigationHeader title={t('title')} onBack={onClose} />}
+      footer={footer}
+    >
+      <AvatarField form={form} />
+      <TextField
+        label={t('nameLabel')}
+        value={form.name}
+        maxLength={MAX_DISPLAY_NAME_LENGTH}
+        error={form.nameError}
+        readOnly={form.isSaving}
+        autoCapitalize="words"
+        autoComplete="name"
+        autoCorrect={false}
+        enterKeyHint="done"
+        onChangeText={form.setName}
+      />
+      <Banner
+        icon={Eye}
+        title={t('visibilityTitle')}
+        message={isGoer ? t('goerVisibility') : t('senderVisibility')}
+      />
+      <DiscardGuard
+        hasChanges={form.hasChanges}
+        isSaved={form.isSaved}
+        onClose={onClose}
+      />
+    </Screen>
+  );
+}

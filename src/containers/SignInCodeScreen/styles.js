@@ -1,0 +1,16 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../../theme';
+
+export const styles = StyleSheet.create({
+  // Cancels FlowMessage's padding, so that the address follows its last line.
+  address: { marginBottom: spacing.sm, marginTop: -spacing.sm },
+  hint: { paddingHorizontal: spacing.lg },
+  progress: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,27 @@
+import { StyleSheet } from 'react-native';
+
+import { providerButtonColors, sizes, spacing } from '../../theme';
+
+export const styles = StyleSheet.create({
+  titles: { paddingTop: spacing.xl },
+  wordmark: { fontSize: 80, lineHeight: 92 },
+  tagline: { fontSize: 20, lineHeight: 26 },
+  providerButton: {
+    alignItems: 'center',
+    backgroundColor: providerButtonColors.background,
+    borderRadius: sizes.button / 2,
+    flexDirection: 'row',
+    gap: spacing.md,
+    justifyContent: 'center',
+    minHeight: sizes.button,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  providerLogo: { height: sizes.icon, width: sizes.icon },
+  providerLabel: { color: providerButtonColors.label, flexShrink: 1 },
+  // The links' touch targets already leave space below their text.
+  legal: { marginBottom: -spacing.md, paddingTop: spacing.xs },
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  link: { paddingHorizontal: spacing.md, paddingTop: spacing.sm },
+  linkLabel: { textDecorationLine: 'underline' },
+});
