@@ -34,6 +34,7 @@ export const common = {
       short: 'MMM D',
       weekday: 'dddd',
       shortWeekday: 'ddd',
+      shortMonth: 'MMM',
       dayOfMonth: 'D',
     },
   },
