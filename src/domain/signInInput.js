@@ -1,5 +1,9 @@
 import { findLinkFragments } from './appLinks';
-import { normalizeDashes, normalizeTypedText } from './typedText';
+import {
+  convertArabicIndicDigits,
+  normalizeDashes,
+  normalizeTypedText,
+} from './typedText';
 
 export const SIGN_IN_CODE_LENGTH = 6;
 
@@ -12,13 +16,6 @@ const URL_SAFE_BASE64_PATTERN = /^[\w-]+/;
 export function parseSignInLink(url) {
   const [fragment] = findLinkFragments(url, 'sign-in');
   return fragment?.match(URL_SAFE_BASE64_PATTERN)?.[0] ?? null;
-}
-
-/** In both the Arabic and the Persian range, a code point's last hex digit is the digit's value. */
-function convertArabicIndicDigits(text) {
-  return text.replace(/[\u0660-\u0669\u06F0-\u06F9]/g, (digit) =>
-    String(digit.charCodeAt(0) % 16),
-  );
 }
 
 /**

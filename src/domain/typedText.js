@@ -16,3 +16,10 @@ export function normalizeTypedText(text) {
 export function normalizeDashes(text) {
   return text.replace(DASH_PATTERN, '-');
 }
+
+/** In both the Arabic and the Persian range, a code point's last hex digit is the digit's value. */
+export function convertArabicIndicDigits(text) {
+  return text.replace(/[\u0660-\u0669\u06F0-\u06F9]/g, (digit) =>
+    String(digit.charCodeAt(0) % 16),
+  );
+}
