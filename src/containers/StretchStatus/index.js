@@ -2,17 +2,14 @@ import Check from 'lucide-react-native/icons/check';
 import Route from 'lucide-react-native/icons/route';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSelector } from 'react-redux';
 
 import { PressableArea } from '../../components/PressableArea';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
-import { selectHasPrayedToday } from '../../selectors/prayerEvents';
-import { selectStretchSummary } from '../../selectors/stretches';
-import { selectTeam } from '../../selectors/teams';
 import { sizes } from '../../theme';
 import { useColors } from '../../utils/hooks/useColors';
 import { useStretchFormat } from '../../utils/hooks/useStretchFormat';
+import { useTeamStretch } from '../../utils/hooks/useTeamStretch';
 
 import { styles } from './styles';
 
@@ -49,13 +46,10 @@ function StatusRow({ label, endText, hasPrayedToday, onPress, children }) {
 export function StretchStatus({ teamId, onPress }) {
   const { t } = useTranslation('stretchStatus');
   const { formatEndDate } = useStretchFormat();
-  const teamName = useSelector((state) => selectTeam(state, teamId)?.name);
-  const summary = useSelector((state) => selectStretchSummary(state, teamId));
-  const hasPrayedToday = useSelector((state) =>
-    selectHasPrayedToday(state, teamId),
-  );
+  const { team, summary, isActive, hasPrayedToday } = useTeamStretch(teamId);
+  const teamName = team?.name;
 
-  if (summary?.state !== 'active') {
+  if (!isActive) {
     return (
       <StatusRow
         label={t('startLabel', { teamName })}

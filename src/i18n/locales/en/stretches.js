@@ -27,4 +27,139 @@ export const stretches = {
     startLabel: 'Start a stretch for {{teamName}}',
     prayedToday: 'Prayed today',
   },
+  stretchProgress: {
+    progress_other:
+      'Prayed on <figure>{{prayedDayCount}} of {{count}}</figure> planned days',
+    progress_one:
+      'Prayed on <figure>{{prayedDayCount}} of {{count}}</figure> planned day',
+    barLabel: 'Stretch progress',
+    cadences: {
+      daily: 'Every day',
+      every2: 'Every 2 days',
+      weekly: 'Every {{weekday}}',
+    },
+    prayedToday: 'Prayed today',
+    unplannedDay: 'Nothing planned today',
+  },
+  stretches: {
+    title: 'Stretches',
+    explanation:
+      'A stretch is a few days or weeks of praying for one team, with a clear end.',
+    startHeading: 'Start a stretch',
+    startLabel: 'Start a stretch for {{teamName}}',
+    goerName: 'With {{goerName}}',
+    noStretchTitle: 'Whenever you are ready',
+    noStretchMessage: 'You choose how long and how often. Nothing piles up.',
+    noTeamTitle: 'A stretch begins with a team',
+    noTeamMessage: 'Join one with the invite code that your goer gave you.',
+    join: 'Join',
+    pendingTitle: 'Almost there',
+    pendingMessage: 'You can start a stretch once your goer lets you in.',
+  },
+  stretchSetup: {
+    title: 'New stretch',
+    heading: 'Pray with {{goerName}} for a little while',
+    explanation: 'A stretch has an end, and nothing piles up.',
+    lengthHeading: 'How long',
+    dayUnit: 'days',
+    length: '{{lengthDays}} days',
+    customLength: 'Custom',
+    sliderLabel: 'Length in days',
+    decrement: 'One day fewer',
+    increment: 'One day more',
+    cadenceHeading: 'How often',
+    cadences: { daily: 'Daily', every2: 'Every 2 days', weekly: 'Weekly' },
+    reminderTime: 'Remind me at',
+    noReminderTitle: 'These choices give no reminder',
+    noReminderTimePassed:
+      'Today is the only planned day, and that time has passed. For a reminder, choose a later time or more days.',
+    noReminderPrayedToday:
+      'Today is the only planned day, and you have already prayed. For a reminder, choose more days.',
+    planHeading: 'Your plan',
+    planSummary_one: '{{count}} planned day, ends {{endDate}}',
+    planSummary_other: '{{count}} planned days, ends {{endDate}}',
+    planLabels: {
+      daily: 'Every day from today until {{endDate}}',
+      every2: 'Every 2 days from today until {{endDate}}',
+      weekly: 'Once a week from today until {{endDate}}',
+    },
+    start: 'Start stretch',
+  },
+  stretch: {
+    title: 'Your stretch',
+    prayNow: 'Pray now',
+    unsynced: 'Saved on this phone. It will sync when it can.',
+    reminderHeading: 'Next reminder',
+    skipHint: 'Skipped if you have already prayed',
+    snoozed: 'Snoozed',
+    noReminderTitle: 'No more reminders',
+    noReminderHint: 'You can still pray whenever you like',
+    reminderTime: 'Reminder time',
+    remindersOff: {
+      title: 'Reminders are off',
+      heading: 'Reminder',
+      notRequested: {
+        message:
+          'Your stretch carries on without them. Allow notifications if you would like a nudge.',
+        action: 'Allow reminders',
+      },
+      denied: {
+        message:
+          "Your stretch carries on without them. To get them, allow notifications in your phone's settings.",
+        action: 'Open settings',
+      },
+      channelBlocked: {
+        message:
+          "Your stretch carries on without them. To get them, turn on Reminders in your phone's settings.",
+        action: 'Open settings',
+      },
+    },
+    exactTimingTitle: 'Get reminders on time',
+    exactTimingHint:
+      'They can be an hour late or more until you allow "Alarms & reminders".',
+    snooze: 'Snooze',
+    snoozeTitle: "Snooze today's reminder",
+    snoozeOptions: { oneHour: '1 hour', tomorrow: 'Tomorrow' },
+    unplannedSnoozeTitle: "{{weekday}} isn't a planned day",
+    unplannedSnoozeMessage:
+      'A prayer that day is just as welcome, though it does not change "{{prayedDayCount}} of {{plannedDayCount}}".',
+    endEarly: 'End early',
+    endTitle: 'End this stretch?',
+    endMessage:
+      'Its reminders will stop. Your prayers stay, and you can start another stretch whenever you like.',
+    endConfirm: 'End stretch',
+    endCancel: 'Keep it going',
+    endedTitle: 'Your stretch has ended',
+    endedMessage: 'Its reminders have stopped.',
+  },
+  stretchCompleted: {
+    title: 'Thank you',
+    progress_one:
+      'You prayed with {{goerName}} on {{prayedDayCount}} of {{count}} planned day.',
+    progress_other:
+      'You prayed with {{goerName}} on {{prayedDayCount}} of {{count}} planned days.',
+    withoutProgress: "It's good to have you alongside {{goerName}}.",
+    message:
+      'Your stretch for {{teamName}} is complete, and its reminders have stopped.',
+    startAnother: 'Start another stretch',
+  },
+  notificationPermission: {
+    stretch: {
+      title: 'A gentle nudge',
+      message:
+        'One reminder on each planned day. They stop by themselves on {{endDate}}.',
+      allow: 'Allow reminders',
+    },
+    general: {
+      title: 'Stay in touch',
+      message:
+        'Hear when there is news from your team. Reminders come only if you ask for them.',
+      allow: 'Allow notifications',
+    },
+    sampleLabel: 'Example notification. {{title}}: {{body}}',
+    sampleTitle: 'Your team',
+    sampleTime: 'now',
+    privacy: "They show the team's name, never a story or a note.",
+    postpone: 'Not now',
+  },
 };
