@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { enableScreens } from 'react-native-screens';
 import { useDispatch } from 'react-redux';
 
 import {
@@ -16,6 +17,8 @@ const hasTools = new URLSearchParams(location.search).get('tools') !== 'off';
 
 document.documentElement.classList.toggle('has-tools', hasTools);
 emulatePhoneWindow();
+// The default on a phone. Without it, inactive tabs and screens stay focusable in a browser.
+enableScreens();
 
 export function DevToolsWrapper({ children }) {
   const dispatch = useDispatch();
