@@ -1,0 +1,107 @@
+import UserCheck from 'lucide-react-native/icons/user-check';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { getErrorCode, getErrorMessage } from '../../api/errors';
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { TextField } from '../../components/TextField';
+import { MAX_DISPLAY_NAME_LENGTH } from '../../domain/limits';
+import { countCharacters } from '../../domain/text';
+import { toastShown } from '../../reducers/toast';
+import { selectIsOnline } from '../../selectors/device';
+import { selectProfile } from '../../selectors/session';
+
+import { PreviewLayout } from './PreviewLayout';
+
+/** The preview of a team that the user can join. */
+export function JoinForm({
+  invitation: { lookup, redemption, redeemCode },
+  displayName,
+  onChangeDisplayName,
+  ...layoutProps
+}) {
+  const { t } = useTranslation('invitePreview');
+  const dispatch = useDispatch();
+  const isOnline = useSelector(selectIsOnline);
+  const profile = useSelector(selectProfile);
+  const nameInputRef = useRef(null);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const { goerName, requiresApproval } = lookup.data;
+
+  const isNameRefused =
+    getErrorCode(redemption.error) === 'display_name_required';
+  const hasNameField =
+    !profile?.displayName || isNameRefused || displayName !== '';
+  const nameLength = countCharacters(displayName);
+  const isNameValid = nameLength > 0 && nameLength <= MAX_DISPLAY_NAME_LENGTH;
+
+  async function joinTeam() {
+    setIsSubmitted(true);
+    if (hasNameField && !isNameValid) {
+      nameInputRef.current.focus();
+      return;
+    }
+    Keyboard.dismiss();
+    const { data } = await redeemCode(displayName.trim() || undefined);
+    if (data) {
+      const outcome = data.team.status === 'pending' ? 'requested' : 'joined';
+      dispatch(
+        toastShown({
+          title: t(`${outcome}Title`),
+          message: t(`${outcome}Message`),
+        }),
+      );
+    }
+  }
+
+  const footer = (
+    <>
+      {redemption.isError && !isNameRefused && (
+        <Banner
+          variant="error"
+          message={isOnline ? getErrorMessage(redemption.error) : t('offline')}
+        />
+      )}
+      <Button
+        label={t('none.action')}
+        isBusy={redemption.isLoading || redemption.isSuccess}
+        onPress={joinTeam}
+      />
+    </>
+  );
+
+  return (
+    <PreviewLayout preview={lookup.data} footer={footer} {...layoutProps}>
+      {requiresApproval && (
+        <Banner
+          icon={UserCheck}
+          message={t('approvalRequired', { goerName })}
+        />
+      )}
+      {hasNameField && (
+        <TextField
+          ref={nameInputRef}
+          label={t('nameLabel')}
+          value={displayName}
+          maxLength={MAX_DISPLAY_NAME_LENGTH}
+          hint={t('nameHint')}
+          error={
+            isSubmitted && nameLength === 0
+              ? t('errors:display_name_required')
+              : undefined
+          }
+          autoCapitalize="words"
+          autoComplete="name"
+          autoCorrect={false}
+          returnKeyType="go"
+          readOnly={redemption.isLoading}
+          onChangeText={onChangeDisplayName}
+          onSubmitEditing={joinTeam}
+        />
+      )}
+    </PreviewLayout>
+  );
+}
