@@ -29,6 +29,11 @@ function createPlatformProject(platform, directoryPattern) {
     preset: `jest-expo/${platform}`,
     testMatch: [`<rootDir>/src/${directoryPattern}/**/*.test.js`],
     resolver: 'react-native-worklets/jest/resolver',
+    // Metro's entry of this package. Its `main` has worklets compiled for an older Reanimated.
+    moduleNameMapper: {
+      '^react-native-draggable-flatlist$':
+        'react-native-draggable-flatlist/src',
+    },
     transform: {
       '\\.mjs$': transform['\\.[jt]sx?$'],
     },
