@@ -40,6 +40,7 @@ export function createAppStore(services) {
   const extra = {
     ...services,
     locks: {
+      mediaCache: new Mutex(),
       push: new Mutex(),
       reminders: new Mutex(),
       session: new Mutex(),

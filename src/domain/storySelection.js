@@ -60,6 +60,17 @@ export function findNewestStory(stories) {
   return listPublishedOldestFirst(stories).at(-1) ?? null;
 }
 
+/** Splits the published `stories` into updates, newest first, and starters, in the goer's order. */
+export function groupStoriesByKind(stories) {
+  const publishedStories = listPublishedOldestFirst(stories);
+  const filterByKind = (kind) =>
+    publishedStories.filter((story) => story.kind === kind);
+  return {
+    update: filterByKind('update').reverse(),
+    starter: filterByKind('starter').sort(compareByOrder),
+  };
+}
+
 export function hasUnprayedUpdate(stories) {
   return listUnprayed(stories, 'update').some(
     (story) => story.status === 'published',

@@ -20,13 +20,16 @@ export function ScrollingBody({
   footer,
   children,
   isCentered = false,
+  isFooterAlwaysPinned = false,
   refreshControl,
+  scrollViewRef,
   bottomInset,
 }) {
   const styles = useStyles();
   const { height, fontScale } = useWindowDimensions();
   const [footerHeight, setFooterHeight] = useState(sizes.button);
-  const isFooterPinned = height / fontScale >= MIN_HEIGHT_FOR_PINNED_FOOTER;
+  const isFooterPinned =
+    isFooterAlwaysPinned || height / fontScale >= MIN_HEIGHT_FOR_PINNED_FOOTER;
   const footerElement = footer && (
     <Footer bottomInset={bottomInset}>{footer}</Footer>
   );
@@ -34,6 +37,7 @@ export function ScrollingBody({
   return (
     <>
       <KeyboardAwareScrollView
+        ref={scrollViewRef}
         bottomOffset={footerHeight + FIELD_MESSAGE_HEIGHT}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
