@@ -16,7 +16,7 @@ export function runBackgroundTask() {
     await locks.sync.waitForUnlock();
     await dispatch(collectPushMessages());
     // A removal or a 401 has started cancellations, which must finish before the task does.
-    await locks.reminders.waitForUnlock();
+    await dispatch(reconcileReminders());
     await locks.session.waitForUnlock();
   };
 }

@@ -83,7 +83,11 @@ function updateOsNotifications({ shouldRecreateAll }) {
     );
 
     // Cancelling first keeps the number of pending triggers within the limit.
-    await Promise.all(obsoleteIds.map(notifications.cancelNotification));
+    await Promise.all(
+      obsoleteIds.map((id) =>
+        notifications.cancelNotification(id).catch(crashReporter.recordError),
+      ),
+    );
     for (const { notification, timestamp } of newTriggers) {
       // The session can end between two calls, and takes its stretches with it.
       if (selectStretch(getState(), notification.data.stretchId)) {
@@ -100,10 +104,17 @@ function updateOsNotifications({ shouldRecreateAll }) {
  * No other module schedules or cancels a reminder, except that `endSession` cancels them all.
  */
 export function reconcileReminders() {
-  return (dispatch, getState, { locks }) =>
-    locks.reminders.runExclusive(() =>
-      dispatch(updateOsNotifications({ shouldRecreateAll: false })),
-    );
+  return async (dispatch, getState, { locks }) => {
+    await locks.reminders.waitForUnlock();
+    if (locks.reminders.isLocked()) {
+      // Another waiting caller has just started a run, which sees this caller's change too.
+      await locks.reminders.waitForUnlock();
+    } else {
+      await locks.reminders.runExclusive(() =>
+        dispatch(updateOsNotifications({ shouldRecreateAll: false })),
+      );
+    }
+  };
 }
 
 function reconcileAtLaunch() {
