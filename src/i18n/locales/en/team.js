@@ -1,1 +1,9 @@
-export const team = {};
+export const team = {
+  teamHome: {
+    postUpdate: 'Post update',
+    starterSet: 'Starter set',
+    invite: 'Invite',
+    members: 'Members',
+    updates: 'Updates',
+  },
+};
