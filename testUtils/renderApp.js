@@ -6,7 +6,7 @@ import { App } from '../src/App';
 
 import { createTestDevice } from './createTestDevice';
 
-async function mountApp({ services, store }) {
+export async function mountApp({ services, store }) {
   render(<App services={addFakeViews(services)} store={store} />);
   // Fonts load asynchronously.
   await act(async () => {});
