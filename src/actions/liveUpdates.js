@@ -9,6 +9,7 @@ import { computeRetryDelayMs } from '../utils/computeRetryDelayMs';
 import { refreshAllData } from './sync';
 
 const INVALID_SESSION_CLOSE_CODE = 4401;
+const MIN_REFETCH_INTERVAL_MS = 3000;
 
 // A changed membership also changes which stories and stretches the user has.
 const RESOURCES_BY_TOPIC = {
@@ -57,6 +58,29 @@ async function maintainConnection({
   }
 }
 
+/**
+ * Returns a listener effect that invalidates a frame's topic at once, and then at most once per
+ * MIN_REFETCH_INTERVAL_MS. An invalidation always follows the last frame of a burst.
+ */
+function createThrottledInvalidation() {
+  const staleTopics = new Set();
+  const throttledTopics = new Set();
+
+  return async ({ payload: topic }, { delay, dispatch }) => {
+    staleTopics.add(topic);
+    if (throttledTopics.has(topic)) {
+      return;
+    }
+    throttledTopics.add(topic);
+    while (staleTopics.has(topic)) {
+      staleTopics.delete(topic);
+      dispatch(api.util.invalidateTags([topic]));
+      await delay(MIN_REFETCH_INTERVAL_MS);
+    }
+    throttledTopics.delete(topic);
+  };
+}
+
 export function addLiveUpdateListeners(startListening) {
   startListening({
     predicate: (action, state, previousState) =>
@@ -77,8 +101,12 @@ export function addLiveUpdateListeners(startListening) {
 
   startListening({
     actionCreator: liveUpdateReceived,
+    effect: createThrottledInvalidation(),
+  });
+
+  startListening({
+    actionCreator: liveUpdateReceived,
     effect({ payload: topic }, { dispatch }) {
-      dispatch(api.util.invalidateTags([topic]));
       if (topic in RESOURCES_BY_TOPIC) {
         dispatch(cacheInvalidated(RESOURCES_BY_TOPIC[topic]));
       }
