@@ -23,8 +23,8 @@ export const ROUTES = {
   join: 'Join', // code?
   scanner: 'Scanner',
   invite: 'Invite',
-  inviteQr: 'InviteQr',
-  inviteCard: 'InviteCard',
+  inviteQr: 'InviteQr', // includesNames
+  inviteCard: 'InviteCard', // includesNames
   members: 'Members', // status?
 
   storyWalk: 'StoryWalk', // teamId, storyId?

@@ -6,7 +6,12 @@ import { useInputFocus } from '../../utils/hooks/useInputFocus';
 
 import { useStyles } from './styles';
 
-export function OutlinedInput({ icon: Icon, hasError, ...textInputProps }) {
+export function OutlinedInput({
+  icon: Icon,
+  hasError,
+  inputStyle,
+  ...textInputProps
+}) {
   const styles = useStyles();
   const colors = useColors();
   const { isFocused, focusProps } = useInputFocus(textInputProps);
@@ -22,6 +27,7 @@ export function OutlinedInput({ icon: Icon, hasError, ...textInputProps }) {
           styles.input,
           Icon && styles.inputWithIcon,
           textInputProps.multiline && styles.multilineInput,
+          inputStyle,
         ]}
         {...textInputProps}
         {...focusProps}

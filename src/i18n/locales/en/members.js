@@ -8,7 +8,8 @@ export const members = {
     noMatchMessage: 'Try part of the name, or look in another list.',
     clearSearch: 'Clear search',
     staleTitle: 'This list may be out of date',
-    nextPageErrorTitle: "The rest of the list didn't load",
+    offlineMessage: "You're offline. Changes need a connection.",
+    showMore: 'Show more',
     invite: 'Invite senders',
     active: {
       filter: 'Senders',
@@ -35,6 +36,7 @@ export const members = {
     askedOn: 'Asked {{date}}, {{time}}',
     removeMember: 'Remove {{name}}',
     approveMember: 'Approve {{name}}',
+    approvalError: "We couldn't approve {{name}}",
     declineMember: 'Decline {{name}}',
     allowBack: 'Allow back',
     allowMemberBack: 'Allow back {{name}}',
@@ -65,7 +67,7 @@ export const members = {
       title: 'Allow {{name}} back?',
       message:
         'Your code will work for them again. They rejoin when they enter it, so make sure they have the current one.',
-      confirm: 'Allow back',
+      confirm: 'Yes, allow back',
       toast: '{{name}} can join again',
     },
   },

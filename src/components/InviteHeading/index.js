@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Text } from '../Text';
+
+/** The two lines above an invite's QR code. They name `team` and its goer only if `includesNames`. */
+export function InviteHeading({ team, includesNames, ...textProps }) {
+  const { t } = useTranslation('invitation', {
+    keyPrefix: includesNames ? 'named' : 'anonymous',
+  });
+
+  return (
+    <View>
+      <Text
+        role="heading"
+        aria-level={2}
+        preset={includesNames ? 'subtitle' : 'display'}
+        align="center"
+        {...textProps}
+      >
+        {t('title', { teamName: team.name })}
+      </Text>
+      <Text preset="caption" color="textMuted" align="center" {...textProps}>
+        {t('subtitle', { goerName: team.goerName })}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,204 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  addInviteHandlers,
+  buildMember,
+  REGENERATED_CODE,
+} from '../../../../testUtils/invites';
+import {
+  emitMembershipFrame,
+  enableSwitch,
+  failEndpoint,
+  getMemberStatuses,
+  openMembers,
+  openWaitingList,
+} from '../../../../testUtils/inviteScreens';
+import { enterText, pressControl } from '../../../../testUtils/renderApp';
+
+const buildPendingMember = (displayName) =>
+  buildMember({ displayName, status: 'pending' });
+
+const buildMembers = (memberCount, status) =>
+  Array.from({ length: memberCount }, (_, index) =>
+    buildMember({ displayName: `Sender ${index}`, status }),
+  );
+
+describe('senders', () => {
+  it("show their join date in the phone's time zone", async () => {
+    await openMembers({
+      members: [buildMember({ joinedAt: '2027-02-01T03:00:00Z' })],
+      timeZone: 'America/New_York',
+    });
+
+    expect(
+      await screen.findByText('Joined January 31, 2027'),
+    ).toBeOnTheScreen();
+  });
+
+  it('are searched once, after typing pauses', async () => {
+    const { api } = await openMembers({ members: [buildMember()] });
+
+    await enterText('Search by name', 'O');
+    await enterText('Search by name', ' O’Neil ');
+
+    await screen.findByText('Nobody by that name');
+    const searches = api
+      .getRequests('listMembers')
+      .map(({ query }) => query.search);
+    expect(searches.filter(Boolean)).toEqual(['O Neil']);
+  });
+
+  it('load a page at a time', async () => {
+    const { api } = await openMembers({ members: buildMembers(51, 'active') });
+
+    await pressControl('Show more');
+
+    expect(api.getRequests('listMembers').at(-1).query.cursor).toBe('50');
+  });
+
+  it('stay listed when a refresh fails', async () => {
+    const device = await openMembers({ members: [buildMember()] });
+    await screen.findByText('Ruth');
+    failEndpoint(device, 'listMembers');
+
+    await emitMembershipFrame(device);
+
+    await screen.findByText('This list may be out of date');
+    expect(screen.getByText('Ruth')).toBeOnTheScreen();
+  });
+});
+
+describe('removal', () => {
+  let device;
+
+  beforeEach(async () => {
+    device = await openMembers({ members: [buildMember()] });
+    await pressControl('Remove Ruth');
+  });
+
+  it('keeps the code by default', async () => {
+    await pressControl('Remove');
+
+    await screen.findByText('No senders yet');
+    expect(device.api.getRequests('regenerateInvite')).toEqual([]);
+  });
+
+  it('regenerates the code when asked to', async () => {
+    await enableSwitch('Also regenerate the code');
+
+    await pressControl('Remove');
+
+    await screen.findByText('Your team has a new code.');
+    expect(getMemberStatuses(device)).toEqual({ Ruth: 'removed' });
+    expect(device.serverData.invite.code).toBe(REGENERATED_CODE);
+  });
+
+  it('retries only the regeneration when that failed', async () => {
+    failEndpoint(device, 'regenerateInvite');
+    await enableSwitch('Also regenerate the code');
+    await pressControl('Remove');
+    await screen.findByText(/the old one may still work/);
+    addInviteHandlers(device);
+
+    await pressControl('Regenerate code');
+
+    await screen.findByText('Your team has a new code.');
+    expect(device.api.getRequests('endMembership')).toHaveLength(1);
+  });
+});
+
+it('allows a removed person back', async () => {
+  const device = await openMembers({
+    members: [buildMember({ status: 'removed' })],
+  });
+  await pressControl('Removed', 'radio');
+  await pressControl('Allow back Ruth');
+
+  await pressControl('Yes, allow back');
+
+  await screen.findByText('Ruth can join again');
+  expect(getMemberStatuses(device)).toEqual({ Ruth: 'left' });
+});
+
+describe('the waiting list', () => {
+  const members = ['Joel', 'Ruth'].map(buildPendingMember);
+
+  async function addLateRequest(device) {
+    device.serverData.members = [buildPendingMember('Miriam'), ...members];
+    await emitMembershipFrame(device);
+    await screen.findByText('Miriam');
+  }
+
+  it('approves one person', async () => {
+    const device = await openWaitingList(members);
+
+    await pressControl('Approve Ruth');
+
+    await screen.findByText('Ruth is on your team');
+    expect(getMemberStatuses(device)).toEqual({
+      Joel: 'pending',
+      Ruth: 'active',
+    });
+  });
+
+  it('reports a failed approval', async () => {
+    failEndpoint(await openWaitingList(members), 'approveMembers');
+
+    await pressControl('Approve Ruth');
+
+    expect(
+      await screen.findByText("We couldn't approve Ruth"),
+    ).toBeOnTheScreen();
+  });
+
+  it('declines one person', async () => {
+    const device = await openWaitingList(members);
+    await pressControl('Decline Joel');
+
+    await pressControl('Decline');
+
+    await screen.findByText('Joel was declined');
+    expect(getMemberStatuses(device)).toEqual({
+      Joel: 'removed',
+      Ruth: 'pending',
+    });
+  });
+
+  it('adds a new request below the existing rows', async () => {
+    await addLateRequest(await openWaitingList(members));
+
+    const names = screen
+      .getAllByText(/^(Joel|Miriam|Ruth)$/)
+      .map(({ props }) => props.children);
+    expect(names).toEqual(['Ruth', 'Joel', 'Miriam']);
+  });
+
+  it.each([
+    ['Approve', 'active'],
+    ['Decline', 'removed'],
+  ])(
+    'leaves out of "%s all" a request that arrived behind the sheet',
+    async (verb, expectedStatus) => {
+      const device = await openWaitingList(members);
+      await pressControl(`${verb} all`);
+      await addLateRequest(device);
+
+      await pressControl(verb);
+
+      expect(getMemberStatuses(device)).toEqual({
+        Joel: expectedStatus,
+        Ruth: expectedStatus,
+        Miriam: 'pending',
+      });
+    },
+  );
+
+  it('approves 300 people at once', async () => {
+    await openWaitingList(buildMembers(300, 'pending'));
+    await pressControl('Approve all');
+
+    await pressControl('Approve');
+
+    expect(await screen.findByText('Nobody is waiting')).toBeOnTheScreen();
+  });
+});
