@@ -11,7 +11,7 @@ export const ROUTES = {
   covers: 'Covers',
   stretches: 'Stretches',
   teamHome: 'TeamHome',
-  prayerActivity: 'PrayerActivity',
+  prayerActivity: 'PrayerActivity', // storyId?
   settings: 'Settings',
 
   // Settings as a stack screen, for an account that has no tabs yet.
@@ -38,6 +38,7 @@ export const ROUTES = {
 
   createTeam: 'CreateTeam',
   senderHistory: 'SenderHistory', // membershipId
+  storyFilter: 'StoryFilter', // storyId?
 
   starterSet: 'StarterSet',
   storyEditor: 'StoryEditor', // storyId?

@@ -22,6 +22,7 @@ export function ScrollingBody({
   isCentered = false,
   isFooterAlwaysPinned = false,
   refreshControl,
+  onScroll,
   scrollViewRef,
   bottomInset,
 }) {
@@ -41,6 +42,7 @@ export function ScrollingBody({
         bottomOffset={footerHeight + FIELD_MESSAGE_HEIGHT}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
+        onScroll={onScroll}
         contentContainerStyle={[
           styles.scrollContent,
           !footer && { paddingBottom: bottomInset },

@@ -7,7 +7,7 @@ import { refreshAllData } from '../../actions/sync';
 import { useColors } from './useColors';
 
 /** Returns the `refreshControl` element of a pull-to-refresh list. */
-export function useRefreshControl() {
+export function useRefreshControl(controlProps) {
   const dispatch = useDispatch();
   const colors = useColors();
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -25,6 +25,7 @@ export function useRefreshControl() {
       tintColor={colors.primary}
       colors={[colors.primary]}
       progressBackgroundColor={colors.surface}
+      {...controlProps}
     />
   );
 }
