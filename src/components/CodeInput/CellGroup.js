@@ -9,7 +9,7 @@ import { useStyles } from './styles';
 const MIN_CELL_WIDTH = 35;
 const MAX_CELL_WIDTH = 54;
 
-export function CellGroup({ cells, hasError }) {
+export function CellGroup({ cells }) {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const scaledSize = {
@@ -20,7 +20,7 @@ export function CellGroup({ cells, hasError }) {
 
   return (
     <View style={[styles.group, scaledSize]}>
-      {cells.map(({ character, isActive }, index) => (
+      {cells.map(({ character, isActive, hasError }, index) => (
         <View
           key={index}
           style={[

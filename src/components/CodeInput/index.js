@@ -8,12 +8,14 @@ import { useStyles } from './styles';
 /**
  * Draws `value` in `length` cells under one transparent TextInput, which provides paste, autofill
  * and screen reader support. `onChangeText` receives the raw text; the caller normalizes it.
+ * `hasError` marks every cell, unless `errorCharacters` lists the ones to mark.
  */
 export function CodeInput({
   label,
   length,
   value,
   hasError = false,
+  errorCharacters = [],
   ...textInputProps
 }) {
   const styles = useStyles();
@@ -23,14 +25,18 @@ export function CodeInput({
   const cells = Array.from({ length }, (_, index) => ({
     character: characters[index],
     isActive: isFocused && index === activeIndex,
+    hasError:
+      errorCharacters.length > 0
+        ? errorCharacters.includes(characters[index])
+        : hasError,
   }));
   const middleIndex = Math.ceil(length / 2);
 
   return (
     <View>
       <View aria-hidden style={styles.groups}>
-        <CellGroup cells={cells.slice(0, middleIndex)} hasError={hasError} />
-        <CellGroup cells={cells.slice(middleIndex)} hasError={hasError} />
+        <CellGroup cells={cells.slice(0, middleIndex)} />
+        <CellGroup cells={cells.slice(middleIndex)} />
       </View>
       <TextInput
         aria-label={label}

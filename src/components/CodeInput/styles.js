@@ -21,8 +21,18 @@ export const useStyles = createStylesHook((colors) => ({
     flex: 1,
     justifyContent: 'center',
   },
-  errorCell: { borderColor: colors.error, borderWidth: 2 },
+  errorCell: {
+    backgroundColor: colors.errorContainer,
+    borderColor: colors.error,
+    borderWidth: 2,
+  },
   activeCell: { borderColor: colors.primary, borderWidth: 2 },
-  // iOS excludes a view from hit testing at an opacity of 0.01 or less.
-  input: { ...StyleSheet.absoluteFill, color: 'transparent', opacity: 0.015 },
+  input: {
+    ...StyleSheet.absoluteFill,
+    color: 'transparent',
+    // The text takes almost no width, so a tap on any cell puts the caret at its end.
+    fontSize: 1,
+    // iOS excludes a view from hit testing at an opacity of 0.01 or less.
+    opacity: 0.015,
+  },
 }));
