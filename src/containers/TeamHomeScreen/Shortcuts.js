@@ -6,33 +6,47 @@ import { View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { IconBadge } from '../../components/IconBadge';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
+import { useHasLargeText } from '../../utils/hooks/useHasLargeText';
 
-import { styles } from './styles';
+import { useStyles } from './styles';
 
-function Shortcut({ icon, label, onPress }) {
-  return (
-    <Card aria-label={label} onPress={() => onPress()} style={styles.shortcut}>
-      <IconBadge icon={icon} />
-      <Text preset="captionStrong" align="center">
-        {label}
-      </Text>
-    </Card>
-  );
-}
-
+/** Three tiles, which become rows at large text so that their words do not break. */
 export function Shortcuts({ onPostUpdate, onOpenStarterSet, onInvite }) {
   const { t } = useTranslation('teamHome');
+  const styles = useStyles();
+  const hasLargeText = useHasLargeText();
+  const shortcuts = [
+    { icon: Camera, title: t('postUpdate'), onPress: onPostUpdate },
+    { icon: Layers, title: t('starterSet'), onPress: onOpenStarterSet },
+    { icon: QrCode, title: t('invite'), onPress: onInvite },
+  ];
 
+  if (hasLargeText) {
+    return (
+      <ListGroup>
+        {shortcuts.map((shortcut) => (
+          <ListRow key={shortcut.title} {...shortcut} />
+        ))}
+      </ListGroup>
+    );
+  }
   return (
     <View style={styles.shortcuts}>
-      <Shortcut icon={Camera} label={t('postUpdate')} onPress={onPostUpdate} />
-      <Shortcut
-        icon={Layers}
-        label={t('starterSet')}
-        onPress={onOpenStarterSet}
-      />
-      <Shortcut icon={QrCode} label={t('invite')} onPress={onInvite} />
+      {shortcuts.map(({ icon, title, onPress }) => (
+        <Card key={title} onPress={onPress} style={styles.shortcut}>
+          <IconBadge icon={icon} />
+          <Text
+            preset="captionStrong"
+            align="center"
+            style={styles.shortcutTitle}
+          >
+            {title}
+          </Text>
+        </Card>
+      ))}
     </View>
   );
 }

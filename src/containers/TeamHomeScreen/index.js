@@ -1,40 +1,98 @@
-import Newspaper from 'lucide-react-native/icons/newspaper';
-import UsersRound from 'lucide-react-native/icons/users-round';
-import { useTranslation } from 'react-i18next';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 
-import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
-import { PageHeading } from '../../components/PageHeading';
 import { Screen } from '../../components/Screen';
 import { selectGoerTeam } from '../../selectors/teams';
+import { useActivity } from '../../utils/hooks/useActivity';
+import { useRefreshControl } from '../../utils/hooks/useRefreshControl';
+import { useTeamSummary } from '../../utils/hooks/useTeamSummary';
 
+import { InviteNotices } from './InviteNotices';
+import { LatestPrayers } from './LatestPrayers';
+import { Overview } from './Overview';
+import { RenameTeamSheet } from './RenameTeamSheet';
 import { Shortcuts } from './Shortcuts';
+import { StatusBarBackdrop } from './StatusBarBackdrop';
+import { useStyles } from './styles';
+import { TeamHero } from './TeamHero';
+import { TeamLinks } from './TeamLinks';
+
+const LATEST_PRAYER_COUNT = 3;
 
 export function TeamHomeScreen({
   onOpenMembers,
+  onOpenWaitingList,
   onOpenUpdates,
-  ...shortcutProps
+  onOpenActivity,
+  onOpenSender,
+  ...shortcutActions
 }) {
-  const { t } = useTranslation('teamHome');
+  const styles = useStyles();
   const team = useSelector(selectGoerTeam);
+  const summaryQuery = useTeamSummary(team?.id);
+  const activityQuery = useActivity({ limit: LATEST_PRAYER_COUNT });
+  const refreshControl = useRefreshControl({
+    progressViewOffset: useSafeAreaInsets().top,
+  });
+  const [isScrolled, setIsScrolled] = useState(false);
+  const [isRenaming, setIsRenaming] = useState(false);
+  const summary = summaryQuery.data;
 
+  // The offset is negative while iOS pulls the hero down to refresh.
+  function handleScroll({ nativeEvent }) {
+    setIsScrolled(Math.abs(nativeEvent.contentOffset.y) >= 1);
+  }
+
+  if (!team) {
+    return null;
+  }
   return (
-    <Screen hasTabBar>
-      <PageHeading title={team?.name} />
-      <Shortcuts {...shortcutProps} />
-      <ListGroup>
-        <ListRow
-          icon={UsersRound}
-          title={t('members')}
-          onPress={onOpenMembers}
+    <View style={styles.root}>
+      <Screen
+        hasTabBar
+        hero={
+          <TeamHero
+            name={team.name}
+            senderCount={summary?.senderCount}
+            onRename={() => setIsRenaming(true)}
+          />
+        }
+        refreshControl={refreshControl}
+        onScroll={handleScroll}
+      >
+        <Overview
+          summaryQuery={summaryQuery}
+          activityQuery={activityQuery}
+          {...shortcutActions}
         />
-        <ListRow
-          icon={Newspaper}
-          title={t('updates')}
-          onPress={onOpenUpdates}
+        <Shortcuts {...shortcutActions} />
+        {summary && (
+          <InviteNotices
+            teamId={team.id}
+            summary={summary}
+            onOpenWaitingList={onOpenWaitingList}
+          />
+        )}
+        {activityQuery.items?.length > 0 && (
+          <LatestPrayers
+            items={activityQuery.items}
+            onOpenSender={onOpenSender}
+            onOpenActivity={onOpenActivity}
+          />
+        )}
+        <TeamLinks
+          onOpenMembers={onOpenMembers}
+          onOpenUpdates={onOpenUpdates}
         />
-      </ListGroup>
-    </Screen>
+      </Screen>
+      <StatusBarBackdrop isVisible={isScrolled} />
+      <RenameTeamSheet
+        isOpen={isRenaming}
+        team={team}
+        onClose={() => setIsRenaming(false)}
+      />
+    </View>
   );
 }

@@ -1,0 +1,31 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { sizes } from '../../theme';
+import { useColors } from '../../utils/hooks/useColors';
+import { PressableArea } from '../PressableArea';
+import { Text } from '../Text';
+
+import { useStyles } from './styles';
+
+export function NoteBubble({ item, isIndented, onOpenMenu }) {
+  const { t } = useTranslation('activity');
+  const styles = useStyles();
+  const colors = useColors();
+
+  return (
+    <View style={[styles.note, isIndented && styles.indentedNote]}>
+      <View style={styles.noteText}>
+        <Text>{item.note}</Text>
+      </View>
+      <PressableArea
+        aria-label={t('openNoteMenu', { name: item.senderName })}
+        onPress={() => onOpenMenu(item)}
+        style={styles.noteMenuButton}
+      >
+        <Ellipsis color={colors.onAccentContainer} size={sizes.icon} />
+      </PressableArea>
+    </View>
+  );
+}

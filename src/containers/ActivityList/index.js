@@ -1,0 +1,88 @@
+import { useMemo, useState } from 'react';
+import { SectionList, View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { ActivityRow } from '../../components/ActivityRow';
+import { GroupedListItem } from '../../components/GroupedListItem';
+import { listContentStyle } from '../../components/Screen';
+import { SectionHeading } from '../../components/SectionHeading';
+import { groupActivityByDate } from '../../domain/activity';
+import { selectTimeZone } from '../../selectors/device';
+import { useDateFormat } from '../../utils/hooks/useDateFormat';
+import { useRefreshControl } from '../../utils/hooks/useRefreshControl';
+import { NoteMenu } from '../NoteMenu';
+import { StaleDataBanner } from '../StaleDataBanner';
+
+import { FirstPageState } from './FirstPageState';
+import { NextPageFooter } from './NextPageFooter';
+import { styles } from './styles';
+
+/** The prayers of a `useActivity` query, grouped by day. `emptyState` shows when it has none. */
+export function ActivityList({ query, header, emptyState, onOpenSender }) {
+  const timeZone = useSelector(selectTimeZone);
+  const refreshControl = useRefreshControl();
+  const { formatInstantTime, formatRelativeDate } = useDateFormat();
+  const [menuItem, setMenuItem] = useState(null);
+  const { items } = query;
+  const sections = useMemo(
+    () => groupActivityByDate(items ?? [], timeZone),
+    [items, timeZone],
+  );
+  const hasRefetchFailed = query.isError && !query.isFetchNextPageError;
+
+  function loadNextPage() {
+    if (query.hasNextPage && !query.isFetching && !query.isError) {
+      query.fetchNextPage();
+    }
+  }
+
+  return (
+    <>
+      <SectionList
+        sections={sections}
+        keyExtractor={(item) => item.id}
+        renderSectionHeader={({ section }) => (
+          <SectionHeading title={formatRelativeDate(section.key)} isInList />
+        )}
+        renderItem={({ item, index, section }) => (
+          <GroupedListItem
+            isFirst={index === 0}
+            isLast={index === section.data.length - 1}
+          >
+            <ActivityRow
+              item={item}
+              timeLabel={formatInstantTime(item.prayedAt)}
+              onOpenSender={onOpenSender}
+              onOpenNoteMenu={setMenuItem}
+            />
+          </GroupedListItem>
+        )}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {header}
+            {items && (
+              <StaleDataBanner
+                error={hasRefetchFailed ? query.error : undefined}
+              />
+            )}
+          </View>
+        }
+        ListEmptyComponent={
+          items ? emptyState : <FirstPageState query={query} />
+        }
+        ListFooterComponent={
+          query.hasNextPage ? <NextPageFooter query={query} /> : null
+        }
+        onEndReached={loadNextPage}
+        refreshControl={refreshControl}
+        stickySectionHeadersEnabled={false}
+        contentContainerStyle={listContentStyle}
+      />
+      <NoteMenu
+        item={menuItem}
+        onOpenSender={onOpenSender}
+        onClose={() => setMenuItem(null)}
+      />
+    </>
+  );
+}

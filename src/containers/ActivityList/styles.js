@@ -1,0 +1,9 @@
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../../theme';
+
+export const styles = StyleSheet.create({
+  header: { gap: spacing.sm },
+  skeleton: { marginTop: spacing.lg },
+  footer: { marginTop: spacing.lg },
+});

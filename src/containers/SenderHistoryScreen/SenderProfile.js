@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+
+import { Avatar } from '../../components/Avatar';
+import { Badge } from '../../components/Badge';
+import { Skeleton } from '../../components/Skeleton';
+import { Text } from '../../components/Text';
+import { getLocalDate } from '../../domain/calendarDates';
+import { selectTimeZone } from '../../selectors/device';
+import { radii, textPresets } from '../../theme';
+import { useDateFormat } from '../../utils/hooks/useDateFormat';
+
+import { styles } from './styles';
+
+const AVATAR_SIZE = 88;
+
+export function SenderProfileSkeleton() {
+  return (
+    <View style={styles.profile}>
+      <Skeleton
+        width={AVATAR_SIZE}
+        height={AVATAR_SIZE}
+        radius={radii.round}
+        style={styles.avatar}
+      />
+      <Skeleton width="50%" height={textPresets.title.lineHeight} />
+      <Skeleton width="35%" height={textPresets.caption.lineHeight} />
+    </View>
+  );
+}
+
+/** @param {{ member: import('../../api/generated/types').Member }} props */
+export function SenderProfile({
+  member: { avatarKey, displayName, joinedAt, status },
+}) {
+  const { t } = useTranslation('senderHistory');
+  const { formatDate } = useDateFormat();
+  const joinDate = getLocalDate(
+    Date.parse(joinedAt),
+    useSelector(selectTimeZone),
+  );
+
+  return (
+    <View style={styles.profile}>
+      <Avatar
+        name={displayName}
+        mediaKey={avatarKey}
+        size={AVATAR_SIZE}
+        style={styles.avatar}
+      />
+      <Text role="heading" preset="title" align="center" style={styles.name}>
+        {displayName}
+      </Text>
+      {status !== 'active' && (
+        <Badge
+          variant="accent"
+          label={t(`${status}.badge`)}
+          style={styles.status}
+        />
+      )}
+      <Text preset="caption" color="textMuted" align="center">
+        {t(`${status}.message`, { date: formatDate(joinDate, 'withYear') })}
+      </Text>
+    </View>
+  );
+}

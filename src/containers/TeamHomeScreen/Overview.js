@@ -1,0 +1,66 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import { useTranslation } from 'react-i18next';
+import { useDispatch, useSelector } from 'react-redux';
+
+import { refreshAllData } from '../../actions/sync';
+import { getErrorMessage } from '../../api/errors';
+import { Banner } from '../../components/Banner';
+import { Card } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { selectIsOnline } from '../../selectors/device';
+import { selectAreOwnStoriesLoaded } from '../../selectors/ownStories';
+import { StaleDataBanner } from '../StaleDataBanner';
+
+import { NextStepGuide } from './NextStepGuide';
+import { WeeklyPrayers, WeeklyPrayersSkeleton } from './WeeklyPrayers';
+
+/** The week's figures, or the next-step guide until the team has received its first prayer. */
+export function Overview({ summaryQuery, activityQuery, ...guideActions }) {
+  const { t } = useTranslation('teamHome');
+  const dispatch = useDispatch();
+  const isOnline = useSelector(selectIsOnline);
+  const areStoriesLoaded = useSelector(selectAreOwnStoriesLoaded);
+  const summary = summaryQuery.data;
+  const error = [summaryQuery, activityQuery].find(
+    (query) => query.isError,
+  )?.error;
+
+  if (summary && activityQuery.items && areStoriesLoaded) {
+    const hasSenders = summary.senderCount + summary.pendingCount > 0;
+    return (
+      <>
+        {activityQuery.items.length > 0 ? (
+          <WeeklyPrayers summary={summary} />
+        ) : (
+          <NextStepGuide hasSenders={hasSenders} {...guideActions} />
+        )}
+        <StaleDataBanner error={error} />
+      </>
+    );
+  }
+  if (!isOnline) {
+    return (
+      <Card>
+        <ListRow
+          icon={CloudOff}
+          title={t('staleDataBanner:offlineTitle')}
+          subtitle={t('offlineMessage')}
+        />
+      </Card>
+    );
+  }
+  if (error) {
+    return (
+      <Card>
+        <Banner
+          variant="error"
+          title={t('errorTitle')}
+          message={getErrorMessage(error)}
+          actionLabel={t('common:retry')}
+          onAction={() => dispatch(refreshAllData())}
+        />
+      </Card>
+    );
+  }
+  return <WeeklyPrayersSkeleton />;
+}
