@@ -1,18 +1,10 @@
-import { createSelector } from '@reduxjs/toolkit';
-
 import { selectPendingEvents } from './prayerEvents';
 import { selectUnsentStretchChanges } from './stretches';
 
-/** Counts, by kind, what exists only on this phone. */
-export const selectUnsentCounts = createSelector(
-  [
-    selectPendingEvents,
-    selectUnsentStretchChanges,
-    (state) => state.storyDrafts.byStoryId,
-  ],
-  (pendingEvents, stretchChanges, storyDrafts) => ({
-    prayers: pendingEvents.length,
-    stretches: stretchChanges.length,
-    storyDrafts: Object.keys(storyDrafts).length,
-  }),
-);
+/** Counts, by kind, what exists only on this phone. Compare results with `shallowEqual`. */
+export const selectUnsentCounts = (state) => ({
+  prayers: selectPendingEvents(state).length,
+  stretches: selectUnsentStretchChanges(state).length,
+  storyDrafts: Object.keys(state.storyDrafts.byStoryId).length,
+  noteDrafts: state.noteDrafts.items.filter(({ text }) => text.trim()).length,
+});

@@ -6,6 +6,7 @@ import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { selectProfile } from '../../selectors/session';
+import { addEmailBreakPoint } from '../../utils/addEmailBreakPoint';
 import { useHasLargeText } from '../../utils/hooks/useHasLargeText';
 
 import { styles } from './styles';
@@ -30,7 +31,7 @@ export function ProfileCard({ onPress }) {
         <Text preset="subtitle">{displayName ?? t('addName')}</Text>
         {email && (
           <Text preset="caption" color="textMuted">
-            {email}
+            {addEmailBreakPoint(email)}
           </Text>
         )}
       </View>

@@ -9,6 +9,8 @@ import { NavigationHeader } from '../../components/NavigationHeader';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { SIGN_IN_CODE_LENGTH } from '../../domain/signInInput';
+import { addEmailBreakPoint } from '../../utils/addEmailBreakPoint';
+import { useHasLargeText } from '../../utils/hooks/useHasLargeText';
 
 import { CodeStatus } from './CodeStatus';
 import { styles } from './styles';
@@ -16,6 +18,7 @@ import { styles } from './styles';
 export function SignInCodeScreen({ email, onChangeAddress, onBack }) {
   const { t } = useTranslation('signInCode');
   const signIn = useCodeSignIn(email);
+  const hasLargeText = useHasLargeText();
 
   const footer = (
     <>
@@ -46,12 +49,12 @@ export function SignInCodeScreen({ email, onChangeAddress, onBack }) {
     >
       <View>
         <FlowMessage
-          illustration="mail"
+          illustration={!hasLargeText && 'mail'}
           title={t('title')}
           message={t('instruction')}
         />
         <Text preset="bodyStrong" align="center" style={styles.address}>
-          {email}
+          {addEmailBreakPoint(email)}
         </Text>
       </View>
       <CodeInput

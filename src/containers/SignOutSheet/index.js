@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { useSelector } from 'react-redux';
+import { shallowEqual, useSelector } from 'react-redux';
 
 import { signOut } from '../../actions/session';
 import { Banner } from '../../components/Banner';
@@ -8,7 +8,8 @@ import { RequestSheet } from '../RequestSheet';
 
 export function SignOutSheet({ isOpen, onSignedOut, onClose }) {
   const { t } = useTranslation('signOutSheet');
-  const warnings = Object.entries(useSelector(selectUnsentCounts))
+  const unsentCounts = useSelector(selectUnsentCounts, shallowEqual);
+  const warnings = Object.entries(unsentCounts)
     .filter(([, count]) => count > 0)
     .map(([kind, count]) => t(`unsent.${kind}`, { count }));
   const hasWarnings = warnings.length > 0;

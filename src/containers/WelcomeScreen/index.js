@@ -1,6 +1,8 @@
 import Mail from 'lucide-react-native/icons/mail';
+import MailOpen from 'lucide-react-native/icons/mail-open';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSelector } from 'react-redux';
 
 import { getErrorMessage } from '../../api/errors';
 import { useAppleSignIn } from '../../auth/useAppleSignIn';
@@ -10,15 +12,21 @@ import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { WelcomeArtwork } from '../../components/WelcomeArtwork';
+import { selectPendingInviteCode } from '../../selectors/invites';
 import { useServices } from '../../utils/hooks/useServices';
 
+import { FooterBackdrop } from './FooterBackdrop';
 import { LegalLinks } from './LegalLinks';
 import { ProviderButton } from './ProviderButton';
 import { styles } from './styles';
 
+// A taller tagline would reach the pale part of the sky.
+const MAX_TAGLINE_FONT_SCALE = 1.5;
+
 export function WelcomeScreen({ onContinueWithEmail }) {
   const { t } = useTranslation('welcome');
   const { identity } = useServices();
+  const hasPendingInvite = Boolean(useSelector(selectPendingInviteCode));
   const apple = useAppleSignIn();
   const google = useGoogleSignIn();
   const methodsByProvider = { apple, google };
@@ -33,6 +41,7 @@ export function WelcomeScreen({ onContinueWithEmail }) {
 
   const footer = (
     <>
+      <FooterBackdrop />
       {errorMessage && <Banner variant="error" message={errorMessage} />}
       <Button
         icon={Mail}
@@ -65,10 +74,21 @@ export function WelcomeScreen({ onContinueWithEmail }) {
         >
           {t('common:appName')}
         </Text>
-        <Text align="center" style={styles.tagline}>
+        <Text
+          align="center"
+          maxFontSizeMultiplier={MAX_TAGLINE_FONT_SCALE}
+          style={styles.tagline}
+        >
           {t('tagline')}
         </Text>
       </View>
+      {hasPendingInvite && (
+        <Banner
+          icon={MailOpen}
+          title={t('inviteTitle')}
+          message={t('inviteMessage')}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,11 +1,22 @@
 import { StyleSheet } from 'react-native';
 
-import { providerButtonColors, sizes, spacing } from '../../theme';
+import { palettes, providerButtonColors, sizes, spacing } from '../../theme';
+
+const FADE_HEIGHT = 56;
 
 export const styles = StyleSheet.create({
-  titles: { paddingTop: spacing.xl },
+  titles: { paddingTop: spacing.md },
   wordmark: { fontSize: 80, lineHeight: 92 },
   tagline: { fontSize: 20, lineHeight: 26 },
+  backdrop: {
+    alignSelf: 'center',
+    bottom: 0,
+    pointerEvents: 'none',
+    position: 'absolute',
+    top: -FADE_HEIGHT / 2,
+  },
+  backdropFade: { height: FADE_HEIGHT },
+  backdropFill: { backgroundColor: palettes.walk.background, flex: 1 },
   providerButton: {
     alignItems: 'center',
     backgroundColor: providerButtonColors.background,

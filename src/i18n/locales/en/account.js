@@ -9,7 +9,7 @@ export const account = {
   signOutSheet: {
     title: 'Sign out of this phone?',
     message:
-      'Your stories and reminders leave this phone. They come back when you sign in again.',
+      'Your teams and reminders are cleared from this phone. They come back when you sign in again.',
     unsentTitle: "Signing out erases what hasn't been sent",
     unsent: {
       prayers_one: '{{count}} prayer is still waiting to be sent.',

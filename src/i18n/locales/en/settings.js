@@ -75,7 +75,7 @@ export const settings = {
   deleteAccount: {
     title: 'Delete account',
     subtitle:
-      "Your account closes at once, and we erase it within 30 days. This can't be undone.",
+      "Your account closes at once, and we erase it within a day. This can't be undone.",
     erasedHeading: 'What goes',
     ownTeam: {
       title: 'Your own team',

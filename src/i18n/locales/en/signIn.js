@@ -15,12 +15,11 @@ export const signIn = {
   emailEntry: {
     title: "What's your email?",
     message:
-      "New or returning, we'll send you a 6-digit number. There's no password to remember.",
+      "New or returning, we'll email you a number to sign in with. There's no password.",
     label: 'Email address',
     hint: 'No one on your teams sees this.',
-    malformed:
-      "That doesn't look like an email address. It should look like name@example.org.",
-    submit: 'Send my number',
+    malformed: 'Check that address. It should look like name@example.org.',
+    submit: 'Continue',
     enterExistingCode: 'I already have a number',
   },
   signInCode: {

@@ -1,0 +1,21 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { useWindowDimensions, View } from 'react-native';
+
+import { palettes } from '../../theme';
+
+import { styles } from './styles';
+
+const { background } = palettes.walk;
+const FADE_COLORS = [`${background}00`, background];
+
+/** Hides the artwork behind the buttons, which reach into it on a small phone or at large text. */
+export function FooterBackdrop() {
+  const { width } = useWindowDimensions();
+
+  return (
+    <View style={[styles.backdrop, { width }]}>
+      <LinearGradient colors={FADE_COLORS} style={styles.backdropFade} />
+      <View style={styles.backdropFill} />
+    </View>
+  );
+}
