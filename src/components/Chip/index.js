@@ -6,7 +6,13 @@ import { Text } from '../Text';
 import { useStyles } from './styles';
 
 /** One option of a single-choice group. */
-export function Chip({ label, isSelected = false, style, ...pressableProps }) {
+export function Chip({
+  label,
+  isSelected = false,
+  numberOfLines,
+  style,
+  ...pressableProps
+}) {
   const styles = useStyles();
 
   return (
@@ -22,6 +28,7 @@ export function Chip({ label, isSelected = false, style, ...pressableProps }) {
           preset="captionStrong"
           color={isSelected ? 'onPrimary' : 'text'}
           align="center"
+          numberOfLines={numberOfLines}
         >
           {label}
         </Text>
