@@ -6,3 +6,12 @@ export const STORY_WALK_VARIANT = 'full.jpg';
 export function getPictureKey(story) {
   return story?.mediaKey ?? story?.coverKey;
 }
+
+const MIN_VISIBLE_FRACTION = 0.7;
+
+/** Both ratios are width over height. A landscape picture is never cropped. */
+export function canCropToFrame(pictureRatio, frameRatio) {
+  const visibleFraction =
+    Math.min(pictureRatio, frameRatio) / Math.max(pictureRatio, frameRatio);
+  return pictureRatio <= 1 && visibleFraction >= MIN_VISIBLE_FRACTION;
+}

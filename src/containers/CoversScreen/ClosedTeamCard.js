@@ -21,7 +21,7 @@ export function ClosedTeamCard({ team }) {
       />
       <Divider />
       <View style={styles.actions}>
-        <LeaveTeamButton team={team} label={t('removeClosed')} />
+        <LeaveTeamButton team={team} label={t('dismissClosed')} />
       </View>
     </Card>
   );

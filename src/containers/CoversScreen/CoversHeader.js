@@ -10,6 +10,7 @@ import { Badge } from '../../components/Badge';
 import { Banner } from '../../components/Banner';
 import { IconButton } from '../../components/IconButton';
 import { PageHeading } from '../../components/PageHeading';
+import { Text } from '../../components/Text';
 import { selectRefreshError } from '../../selectors/cache';
 import { selectIsOnline, selectToday } from '../../selectors/device';
 import { useDateFormat } from '../../utils/hooks/useDateFormat';
@@ -30,19 +31,24 @@ export function CoversHeader({ hasJoinButton, onJoin }) {
         overline={formattedDate}
         title={t('title')}
         action={
-          <View style={styles.headerActions}>
-            {!isOnline && <Badge icon={CloudOff} label={t('common:offline')} />}
-            {hasJoinButton && (
-              <IconButton
-                variant="tonal"
-                icon={Plus}
-                label={t('joinTeam')}
-                onPress={onJoin}
-              />
-            )}
-          </View>
+          hasJoinButton && (
+            <IconButton
+              variant="tonal"
+              icon={Plus}
+              label={t('joinTeam')}
+              onPress={onJoin}
+            />
+          )
         }
       />
+      {!isOnline && (
+        <View accessible style={styles.offlineNotice}>
+          <Badge icon={CloudOff} label={t('common:offline')} />
+          <Text preset="caption" color="textMuted">
+            {t('offlineMessage')}
+          </Text>
+        </View>
+      )}
       {isOnline && refreshError && (
         <Banner
           variant="warning"

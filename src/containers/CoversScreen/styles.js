@@ -7,10 +7,11 @@ export const PICTURE_HEIGHT = 172;
 
 export const styles = StyleSheet.create({
   list: { ...listContentStyle, gap: spacing.lg },
-  header: { gap: spacing.md },
-  headerActions: {
+  header: { gap: spacing.sm },
+  offlineNotice: {
     alignItems: 'center',
     flexDirection: 'row',
+    flexWrap: 'wrap',
     gap: spacing.sm,
   },
   picture: { height: PICTURE_HEIGHT, padding: spacing.md },

@@ -1,68 +1,59 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
+import { useWindowDimensions, View } from 'react-native';
 
-import { DecorativeImage } from '../../components/DecorativeImage';
 import { Scene } from '../../components/Scene';
-import { durationsMs } from '../../theme';
-import { useServices } from '../../utils/hooks/useServices';
+import { canCropToFrame } from '../../domain/storyPictures';
+import { spacing } from '../../theme';
 
+import { StoryMedia } from './StoryMedia';
 import { useStyles } from './styles';
 
-const BLUR_RADIUS = 40;
-// A minimum height keeps a cropped picture still while the text below it changes length.
-const MIN_WINDOW_HEIGHT_RATIO = 0.64;
+// A fixed height keeps a cropped picture still while the text below it changes length.
+const WINDOW_HEIGHT_RATIO = 0.64;
+
+/** Returns the largest rectangle of `aspectRatio` that fits below the header, centred. */
+function computeInsetBounds(frame, aspectRatio) {
+  const areaHeight = frame.height - frame.headerHeight;
+  const width = Math.min(
+    frame.width - 2 * spacing.lg,
+    (areaHeight - 2 * spacing.md) * aspectRatio,
+  );
+  const height = width / aspectRatio;
+  return {
+    width,
+    height,
+    left: (frame.width - width) / 2,
+    top: frame.headerHeight + (areaHeight - height) / 2,
+  };
+}
 
 /**
- * The story's scene, and over it the photo or video. Portrait media fills the frame. Other media
- * is shown whole below the header, over a blurred copy, unless it is only a backdrop.
+ * The story's scene, and over it the photo or video. Media that cropping would spoil is inset
+ * whole on the dimmed scene, unless it is only a backdrop.
  */
-export function MediaLayers({ scene, media, isBackdrop, headerHeight }) {
+export function MediaLayers({ scene, media, frame, isBackdrop }) {
   const styles = useStyles();
-  const { VideoPlayer } = useServices();
-  const isMotionReduced = useReducedMotion();
-  const minHeight = useWindowDimensions().height * MIN_WINDOW_HEIGHT_RATIO;
-  const { pictureSource, videoSource, playback, hasFailed } = media;
+  const height = useWindowDimensions().height * WINDOW_HEIGHT_RATIO;
+  const { aspectRatio, hasFailed } = media;
 
-  const isCropped = isBackdrop || media.isPortrait;
-  const contentFit = isCropped ? 'cover' : 'contain';
-  const fillStyle = [StyleSheet.absoluteFill, !isBackdrop && { minHeight }];
-  const frameStyle = isCropped
-    ? fillStyle
-    : [styles.containedMedia, { top: headerHeight }];
-  const pictureProps = {
-    source: pictureSource,
-    transition: isMotionReduced ? 0 : durationsMs.short,
-  };
+  const isMeasured = aspectRatio !== null && frame.height > 0;
+  const isInset =
+    isMeasured &&
+    !isBackdrop &&
+    !canCropToFrame(aspectRatio, frame.width / frame.height);
+  const fillStyle = [styles.croppedMedia, { height }];
+  const mediaStyle = isInset
+    ? [styles.insetMedia, computeInsetBounds(frame, aspectRatio)]
+    : fillStyle;
 
   return (
     <>
       <Scene name={scene} style={fillStyle} />
-      {pictureSource && !hasFailed && (
-        <>
-          <DecorativeImage
-            {...pictureProps}
-            blurRadius={BLUR_RADIUS}
-            style={fillStyle}
-          />
-          <DecorativeImage
-            {...pictureProps}
-            testID="walk-picture"
-            contentFit={contentFit}
-            onLoad={media.handlePictureLoad}
-            onError={media.handlePictureError}
-            style={frameStyle}
-          />
-        </>
-      )}
-      {videoSource && !hasFailed && (
-        <View aria-hidden style={frameStyle}>
-          <VideoPlayer
-            source={videoSource}
-            isPlaying={playback.isPlaying}
-            isMuted={playback.isMuted}
-            contentFit={contentFit}
-            onStatusChange={playback.setStatus}
-            style={StyleSheet.absoluteFill}
+      {(isInset || media.videoSource) && <View style={styles.sceneScrim} />}
+      {!hasFailed && (
+        <View aria-hidden style={mediaStyle}>
+          <StoryMedia
+            media={media}
+            contentFit={isMeasured ? 'cover' : 'contain'}
           />
         </View>
       )}

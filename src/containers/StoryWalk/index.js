@@ -1,4 +1,3 @@
-import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,8 +5,6 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button } from '../../components/Button';
-import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { ToneProvider } from '../../components/ToneProvider';
 import { durationsMs } from '../../theme';
@@ -15,6 +12,7 @@ import { durationsMs } from '../../theme';
 import { KnowledgeStep, PrayerStep } from './steps';
 import { useStyles } from './styles';
 import { useStepNavigation } from './useStepNavigation';
+import { WalkButtons } from './WalkButtons';
 import { WalkHeader } from './WalkHeader';
 import { WalkHero } from './WalkHero';
 
@@ -45,6 +43,7 @@ function WalkLayout({
 
   useEffect(() => {
     scrollViewRef.current.scrollTo({ y: 0, animated: false });
+    scrollViewRef.current.flashScrollIndicators();
   }, [stepIndex]);
 
   const hero = (
@@ -63,17 +62,10 @@ function WalkLayout({
     />
   );
   const footer = (
-    <View style={styles.buttons}>
-      {stepIndex > 0 && (
-        <IconButton
-          variant="outlined"
-          icon={ArrowLeft}
-          label={t('previousStep')}
-          onPress={showPreviousStep}
-        />
-      )}
-      <Button {...mainButtonProps} style={styles.mainButton} />
-    </View>
+    <WalkButtons
+      mainButtonProps={mainButtonProps}
+      onPrevious={stepIndex > 0 ? showPreviousStep : undefined}
+    />
   );
 
   return (

@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { contentColumn, radii, spacing } from '../../theme';
 import { createStylesHook } from '../../utils/createStylesHook';
 
@@ -19,18 +21,34 @@ export const useStyles = createStylesHook((colors) => ({
 
   // Outgrows the text below it, and so takes all of the free height.
   hero: { flexGrow: 1000, overflow: 'hidden' },
-  mediaArea: { flexGrow: 1, minHeight: 200 },
+  sceneArea: { flexGrow: 1, minHeight: 140 },
+  mediaArea: { flexGrow: 1, minHeight: 260, zIndex: 2 },
   topFade: { ...fullWidthOverlay, height: 72 },
-  bottomFade: { ...fullWidthOverlay, bottom: -1, height: 150 },
+  bottomFade: { ...fullWidthOverlay, bottom: -1, height: '30%' },
+  croppedMedia: {
+    ...fullWidthOverlay,
+    maxHeight: '120%',
+    minHeight: '100%',
+    top: 0,
+  },
   // Unlike cropped media, it is drawn over the fades.
-  containedMedia: { ...fullWidthOverlay, bottom: spacing.sm, zIndex: 1 },
+  insetMedia: {
+    borderRadius: radii.card,
+    overflow: 'hidden',
+    pointerEvents: 'none',
+    position: 'absolute',
+    zIndex: 1,
+  },
+  sceneScrim: {
+    ...StyleSheet.absoluteFill,
+    backgroundColor: colors.mediaScrim,
+  },
   mediaOverlay: {
     alignItems: 'center',
     flexGrow: 1,
     justifyContent: 'center',
     padding: spacing.lg,
   },
-  foreground: { zIndex: 2 },
   mediaError: {
     alignItems: 'center',
     backgroundColor: colors.mediaScrim,
@@ -73,8 +91,19 @@ export const useStyles = createStylesHook((colors) => ({
   },
   names: { flex: 1, paddingEnd: spacing.xs, paddingStart: spacing.md },
 
-  step: { gap: spacing.sm, paddingHorizontal: spacing.sm },
+  step: { gap: spacing.sm, padding: spacing.sm, paddingTop: 0 },
   noteField: { paddingTop: spacing.md },
-  buttons: { alignItems: 'center', flexDirection: 'row', gap: spacing.md },
+  buttons: {
+    alignItems: 'center',
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingHorizontal: spacing.sm,
+  },
+  // Lies over the end of the scroll view, where it shows that the text continues.
+  overflowFade: {
+    ...fullWidthOverlay,
+    height: spacing.xl,
+    top: -spacing.xl - spacing.md,
+  },
   mainButton: { flex: 1 },
 }));

@@ -27,18 +27,18 @@ export function useStoryMedia({ story, localMedia, isVisible }) {
   const sources = useMediaSources(story, localMedia);
   const playback = useVideoPlayback(isVisible);
   const [hasPictureFailed, setHasPictureFailed] = useState(false);
-  const [isPortrait, setIsPortrait] = useState(false);
+  const [aspectRatio, setAspectRatio] = useState(null);
 
   return {
     ...sources,
     playback,
-    isPortrait,
+    aspectRatio,
     mediaType: sources.videoSource ? 'video' : 'photo',
     hasFailed: sources.videoSource
       ? playback.status === 'error'
       : hasPictureFailed,
     handlePictureLoad: ({ source }) =>
-      setIsPortrait(source.height > source.width),
+      setAspectRatio(source.width / source.height),
     handlePictureError: () => setHasPictureFailed(true),
     retryLoading() {
       setHasPictureFailed(false);

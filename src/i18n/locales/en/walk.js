@@ -5,6 +5,7 @@ const covers = {
   emptyMessage:
     'Your goer is the person you pray for. Their stories will be waiting here once you join their team.',
   join: 'Join',
+  offlineMessage: 'You can still read and pray.',
   refreshFailedTitle: "We couldn't check for new stories",
   byline: '{{name}} · {{goerName}}',
   newUpdate: 'New update',
@@ -27,11 +28,10 @@ const covers = {
   waitingMessage:
     "{{goerName}} welcomes each person in. The stories will open here once you're approved.",
   notifyMe: 'Notify me',
-  withdraw: 'Withdraw request',
+  withdraw: 'Withdraw',
   closedTitle: 'This team has closed',
   closedMessage: 'Its stories are gone from this phone. Thank you for praying.',
-  removeClosed: 'Remove this cover',
-  removeFailedTitle: "That cover couldn't be removed",
+  dismissClosed: 'Dismiss this cover',
 };
 
 const storyWalk = {
