@@ -9,7 +9,8 @@ export function TodayBadge({ hasPrayedToday, isTodayPlanned }) {
   const { t } = useTranslation('stretchProgress');
 
   if (hasPrayedToday) {
-    return <Badge icon={Check} label={t('prayedToday')} variant="scrim" />;
+    const label = isTodayPlanned ? t('prayedToday') : t('prayedOnUnplannedDay');
+    return <Badge icon={Check} label={label} variant="scrim" />;
   }
   if (!isTodayPlanned) {
     return <Badge icon={Leaf} label={t('unplannedDay')} variant="scrim" />;

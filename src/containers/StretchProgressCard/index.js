@@ -1,3 +1,4 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -6,8 +7,11 @@ import { Card } from '../../components/Card';
 import { ProgressBar } from '../../components/ProgressBar';
 import { StoryImage } from '../../components/StoryImage';
 import { Text } from '../../components/Text';
+import { getPictureKey, TEAM_COVER_VARIANT } from '../../domain/storyPictures';
 import { findNewestStory } from '../../domain/storySelection';
 import { selectTeamStories } from '../../selectors/stories';
+import { sizes } from '../../theme';
+import { useColors } from '../../utils/hooks/useColors';
 import { useDateFormat } from '../../utils/hooks/useDateFormat';
 import { useStretchFormat } from '../../utils/hooks/useStretchFormat';
 import { useTeamStretch } from '../../utils/hooks/useTeamStretch';
@@ -20,6 +24,7 @@ import { TodayBadge } from './TodayBadge';
 export function StretchProgressCard({ teamId, onPress }) {
   const { t } = useTranslation('stretchProgress');
   const styles = useStyles();
+  const colors = useColors();
   const { formatDate } = useDateFormat();
   const { formatEndDate } = useStretchFormat();
   const { team, summary, hasPrayedToday } = useTeamStretch(teamId);
@@ -32,7 +37,8 @@ export function StretchProgressCard({ teamId, onPress }) {
     <Card onPress={onPress}>
       <StoryImage
         scene={story?.scene ?? 'mountains'}
-        mediaKey={story?.coverKey ?? story?.mediaKey}
+        mediaKey={getPictureKey(story)}
+        variant={TEAM_COVER_VARIANT}
         style={styles.image}
       >
         <TodayBadge
@@ -41,7 +47,14 @@ export function StretchProgressCard({ teamId, onPress }) {
         />
       </StoryImage>
       <View style={styles.body}>
-        <Text preset="subtitle">{team.name}</Text>
+        <View style={styles.titleRow}>
+          <Text preset="subtitle" style={styles.title}>
+            {team.name}
+          </Text>
+          {onPress && (
+            <ChevronRight color={colors.textMuted} size={sizes.icon} />
+          )}
+        </View>
         <ProgressSentence
           prayedDayCount={prayedDayCount}
           plannedDayCount={plannedDayCount}

@@ -4,6 +4,8 @@ import { createStylesHook } from '../../utils/createStylesHook';
 export const useStyles = createStylesHook((colors) => ({
   image: { minHeight: 140, padding: spacing.md },
   body: { padding: spacing.lg },
+  titleRow: { alignItems: 'center', flexDirection: 'row', gap: spacing.md },
+  title: { flex: 1 },
   sentence: {
     color: colors.text,
     fontFamily: fontFamilies.regular,

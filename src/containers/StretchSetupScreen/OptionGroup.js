@@ -30,6 +30,7 @@ export function OptionTile({
   icon: Icon,
   isSelected,
   onSelect,
+  style,
 }) {
   const styles = useStyles();
   const colors = useColors();
@@ -47,7 +48,7 @@ export function OptionTile({
       aria-label={accessibleName}
       aria-checked={isSelected}
       onPress={handlePress}
-      style={[styles.tile, isSelected && styles.selectedTile]}
+      style={[styles.tile, isSelected && styles.selectedTile, style]}
     >
       {Boolean(figure) && (
         <Text preset="title" color={color}>

@@ -13,9 +13,8 @@ export const useStyles = createStylesHook((colors) => ({
     borderWidth: 1,
     flexGrow: 1,
     justifyContent: 'center',
-    // Four tiles fit one row at 320 points.
-    minWidth: 65,
-    padding: spacing.sm - 1,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.sm,
   },
   selectedTile: {
     backgroundColor: colors.primary,

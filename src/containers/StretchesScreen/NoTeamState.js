@@ -13,7 +13,7 @@ export function NoTeamState({ onJoin }) {
   if (isAwaitingApproval) {
     return (
       <EmptyState
-        illustration="reminder"
+        illustration="mail"
         title={t('pendingTitle')}
         message={t('pendingMessage')}
       />

@@ -44,10 +44,9 @@ export function StretchesScreen({ onOpenStretch, onJoin }) {
       {!hasStretch && !canStartStretch && <NoTeamState onJoin={onJoin} />}
       {!hasStretch && canStartStretch && (
         <FlowMessage
-          illustration="reminder"
+          illustration="complete"
           title={t('noStretchTitle')}
           titlePreset="title"
-          message={t('noStretchMessage')}
         />
       )}
       {canStartStretch && (

@@ -15,7 +15,7 @@ export const stretches = {
     firstReminder: {
       today: 'First reminder today',
       tomorrow: 'First reminder tomorrow',
-      thisWeek: 'First reminder on {{weekday}}',
+      thisWeek: 'First reminder on {{date}}',
       later: 'First reminder on {{date}}',
     },
   },
@@ -29,9 +29,9 @@ export const stretches = {
   },
   stretchProgress: {
     progress_other:
-      'Prayed on <figure>{{prayedDayCount}} of {{count}}</figure> planned days',
+      'Prayed on<figure> {{prayedDayCount}} of {{count}} </figure>planned\u00A0days',
     progress_one:
-      'Prayed on <figure>{{prayedDayCount}} of {{count}}</figure> planned day',
+      'Prayed on<figure> {{prayedDayCount}} of {{count}} </figure>planned\u00A0day',
     barLabel: 'Stretch progress',
     cadences: {
       daily: 'Every day',
@@ -39,6 +39,7 @@ export const stretches = {
       weekly: 'Every {{weekday}}',
     },
     prayedToday: 'Prayed today',
+    prayedOnUnplannedDay: 'Prayed today, an extra day',
     unplannedDay: 'Nothing planned today',
   },
   stretches: {
@@ -49,12 +50,12 @@ export const stretches = {
     startLabel: 'Start a stretch for {{teamName}}',
     goerName: 'With {{goerName}}',
     noStretchTitle: 'Whenever you are ready',
-    noStretchMessage: 'You choose how long and how often. Nothing piles up.',
     noTeamTitle: 'A stretch begins with a team',
-    noTeamMessage: 'Join one with the invite code that your goer gave you.',
+    noTeamMessage: "Join one with your goer's invite code.",
     join: 'Join',
     pendingTitle: 'Almost there',
-    pendingMessage: 'You can start a stretch once your goer lets you in.',
+    pendingMessage:
+      'You can start a stretch as soon as your goer has welcomed you to the team.',
   },
   stretchSetup: {
     title: 'New stretch',
@@ -100,17 +101,17 @@ export const stretches = {
       heading: 'Reminder',
       notRequested: {
         message:
-          'Your stretch carries on without them. Allow notifications if you would like a nudge.',
+          'Your stretch carries on. Allow notifications if you would like a nudge.',
         action: 'Allow reminders',
       },
       denied: {
         message:
-          "Your stretch carries on without them. To get them, allow notifications in your phone's settings.",
+          "Your stretch carries on. For a nudge, allow notifications in your phone's settings.",
         action: 'Open settings',
       },
       channelBlocked: {
         message:
-          "Your stretch carries on without them. To get them, turn on Reminders in your phone's settings.",
+          "Your stretch carries on. For a nudge, turn on Reminders in your phone's settings.",
         action: 'Open settings',
       },
     },
@@ -128,7 +129,7 @@ export const stretches = {
     endMessage:
       'Its reminders will stop. Your prayers stay, and you can start another stretch whenever you like.',
     endConfirm: 'End stretch',
-    endCancel: 'Keep it going',
+    endCancel: 'Keep my stretch',
     endedTitle: 'Your stretch has ended',
     endedMessage: 'Its reminders have stopped.',
   },
@@ -159,7 +160,7 @@ export const stretches = {
     sampleLabel: 'Example notification. {{title}}: {{body}}',
     sampleTitle: 'Your team',
     sampleTime: 'now',
-    privacy: "They show the team's name, never a story or a note.",
+    privacy: 'Notifications never show a story or a note.',
     postpone: 'Not now',
   },
 };

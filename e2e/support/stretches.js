@@ -1,0 +1,51 @@
+import { startSession } from './app';
+
+// A Monday. The server's clock does not move, so a stretch that starts then is always active there.
+const START_DATE = '2099-03-02';
+
+export const setNow = (page, instant) =>
+  page.evaluate((now) => window.services.clock.setNow(now), instant);
+
+/** Changes the permission in the system settings, and returns to the app. */
+const setNotificationPermission = (page, permissionStatus) =>
+  page.evaluate((status) => {
+    const { appState, notifications } = window.services;
+    appState.setForeground(false);
+    notifications.setPermission(status);
+    appState.setForeground(true);
+  }, permissionStatus);
+
+/** Signs `account` in on a new phone whose clock reads `now`. */
+export async function openAppAt(
+  openApp,
+  { account, now = `${START_DATE}T07:00Z`, permission = 'granted' },
+) {
+  const page = await openApp();
+  await setNow(page, now);
+  await setNotificationPermission(page, permission);
+  await startSession(page, account);
+  return page;
+}
+
+export const openStretch = (page) =>
+  page.getByRole('button', { name: /^Your stretch for/ }).click();
+
+export const openStretchSetup = (page) =>
+  page.getByRole('button', { name: /^Start a stretch for/ }).click();
+
+/** Creates a sender with a stretch from START_DATE, and a prayer on each of `prayedDates`. */
+export async function createSenderWithStretch(
+  backend,
+  { prayedDates = [], teamOptions, ...stretchFields } = {},
+) {
+  const team = await backend.createTeam(teamOptions);
+  const account = await backend.createSender(team);
+  await backend.createStretch(account, team, {
+    startDate: START_DATE,
+    ...stretchFields,
+  });
+  for (const localDate of prayedDates) {
+    await backend.recordPrayer(account, team.stories[0], { localDate });
+  }
+  return { account, team };
+}
