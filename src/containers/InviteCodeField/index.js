@@ -3,7 +3,11 @@ import { Platform } from 'react-native';
 
 import { Banner } from '../../components/Banner';
 import { CodeInput } from '../../components/CodeInput';
-import { INVITE_CODE_LENGTH } from '../../domain/inviteCode';
+import {
+  findInvalidInviteCharacters,
+  INVITE_CODE_LENGTH,
+} from '../../domain/inviteCode';
+import { findLookalikeCharacters } from '../../domain/inviteCodeEntry';
 
 // Each is a Latin keyboard without word composition, whatever the phone's language.
 const KEYBOARD_TYPE = Platform.select({
@@ -12,8 +16,11 @@ const KEYBOARD_TYPE = Platform.select({
 });
 
 /** `entry` is the result of `useCodeEntry`. */
-export function InviteCodeField({ entry, hasError = false, ...inputProps }) {
+export function InviteCodeField({ entry, isRefused = false, ...inputProps }) {
   const { t } = useTranslation('inviteCodeField');
+  const errorCharacters = isRefused
+    ? findLookalikeCharacters(entry.code)
+    : findInvalidInviteCharacters(entry.code);
 
   return (
     <>
@@ -21,7 +28,8 @@ export function InviteCodeField({ entry, hasError = false, ...inputProps }) {
         label={t('label')}
         length={INVITE_CODE_LENGTH}
         value={entry.code}
-        hasError={hasError}
+        hasError={isRefused || errorCharacters.length > 0}
+        errorCharacters={errorCharacters}
         autoCapitalize="characters"
         autoComplete="off"
         keyboardType={KEYBOARD_TYPE}

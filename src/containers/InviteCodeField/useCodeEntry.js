@@ -14,7 +14,7 @@ function buildHint(t, { code, rejection, isSubmitted }) {
     return t(`rejections.${rejection}`);
   }
   if (invalidCharacters.length > 0) {
-    return t('invalidCharacters', { characters: invalidCharacters.join(' ') });
+    return t('invalidCharacters', { characters: invalidCharacters.join(', ') });
   }
   if (isSubmitted && code && code.length < INVITE_CODE_LENGTH) {
     return t('incomplete', { count: code.length });

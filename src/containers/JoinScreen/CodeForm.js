@@ -12,44 +12,51 @@ import { Text } from '../../components/Text';
 import { useHasLargeText } from '../../utils/hooks/useHasLargeText';
 import { InviteCodeField } from '../InviteCodeField';
 
-import { LookupStatus } from './LookupStatus';
+import { LookupFailure } from './LookupFailure';
+import { NotActiveNotice } from './NotActiveNotice';
+import { PreviewSkeleton } from './PreviewSkeleton';
 import { useStyles } from './styles';
 
+/** Every state of Join that has no preview. The code stays visible and editable in each. */
 export function CodeForm({ entry, invitation, header, onScan }) {
   const { t } = useTranslation('join');
   const styles = useStyles();
   const hasLargeText = useHasLargeText();
   const inputRef = useRef(null);
-  const isIncomplete = invitation.status === 'incomplete';
-  const isRefused = invitation.status === 'notActive';
+  const { status, lookup, lookUpCode } = invitation;
+  const isIncomplete = status === 'incomplete';
+  const isRefused = status === 'notActive';
+  const canRetry = status === 'rateLimited' || status === 'failed';
 
   function clearCode() {
     entry.setCode('');
     inputRef.current.focus();
   }
 
+  const footer = canRetry ? (
+    <Button label={t('common:retry')} onPress={lookUpCode} />
+  ) : (
+    isRefused && <Button label={t('clearCode')} onPress={clearCode} />
+  );
+
   return (
-    <Screen
-      tone="flow"
-      header={header}
-      footer={
-        isRefused && <Button label={t('changeCode')} onPress={clearCode} />
-      }
-    >
+    <Screen tone="flow" header={header} footer={footer}>
       <Text color="textMuted" align="center">
-        {t('instruction')}
+        {t(isIncomplete ? 'instruction' : 'enteredCode')}
       </Text>
       <InviteCodeField
         ref={inputRef}
         entry={entry}
-        hasError={isRefused}
+        isRefused={isRefused}
         // At large text the keyboard would cover the Scan and Paste buttons.
         autoFocus={isIncomplete && !hasLargeText}
       />
-      {!isIncomplete && (
-        <LookupStatus code={entry.code} invitation={invitation} />
+      {status === 'checking' && <PreviewSkeleton />}
+      {(canRetry || status === 'offline') && (
+        <LookupFailure status={status} error={lookup.error} />
       )}
-      {invitation.status !== 'checking' && (
+      {isRefused && <NotActiveNotice code={entry.code} onRetry={lookUpCode} />}
+      {(isIncomplete || isRefused) && (
         <ButtonRow>
           <Button
             variant="outlined"
@@ -66,9 +73,9 @@ export function CodeForm({ entry, invitation, header, onScan }) {
         </ButtonRow>
       )}
       {isIncomplete && (
-        <View style={styles.help}>
+        <View style={styles.centeredMessage}>
           <FlowMessage
-            illustration="invite"
+            illustration={!hasLargeText && 'invite'}
             title={t('helpTitle')}
             titlePreset="title"
             message={t('helpMessage')}

@@ -13,6 +13,7 @@ import { countCharacters } from '../../domain/text';
 import { toastShown } from '../../reducers/toast';
 import { selectIsOnline } from '../../selectors/device';
 import { selectProfile } from '../../selectors/session';
+import { useExclusiveCallback } from '../../utils/hooks/useExclusiveCallback';
 
 import { PreviewLayout } from './PreviewLayout';
 
@@ -38,7 +39,7 @@ export function JoinForm({
   const nameLength = countCharacters(displayName);
   const isNameValid = nameLength > 0 && nameLength <= MAX_DISPLAY_NAME_LENGTH;
 
-  async function joinTeam() {
+  const joinTeam = useExclusiveCallback(async () => {
     setIsSubmitted(true);
     if (hasNameField && !isNameValid) {
       nameInputRef.current.focus();
@@ -55,7 +56,7 @@ export function JoinForm({
         }),
       );
     }
-  }
+  });
 
   const footer = (
     <>
@@ -97,7 +98,6 @@ export function JoinForm({
           autoComplete="name"
           autoCorrect={false}
           returnKeyType="go"
-          readOnly={redemption.isLoading}
           onChangeText={onChangeDisplayName}
           onSubmitEditing={joinTeam}
         />

@@ -25,7 +25,7 @@ export function PreviewLayout({
       <PreviewCard preview={preview} />
       {children}
       <LinkButton
-        label={t('join:changeCode')}
+        label={t('changeCode')}
         onPress={onChangeCode}
         style={styles.changeCodeLink}
       />

@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
-import { radii, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import { useAnnouncement } from '../../utils/hooks/useAnnouncement';
 
-import { InviteCard } from './InviteCard';
-import { AVATAR_SIZE, useStyles } from './styles';
+import { useStyles } from './styles';
+
+const ARTWORK_HEIGHT = 148;
 
 export function PreviewSkeleton() {
   const { t } = useTranslation('join');
@@ -15,22 +16,12 @@ export function PreviewSkeleton() {
   useAnnouncement(t('checking'));
 
   return (
-    <InviteCard
-      artwork={
-        <Skeleton height="auto" radius={0} style={StyleSheet.absoluteFill} />
-      }
-      avatar={
-        <Skeleton
-          width={AVATAR_SIZE}
-          height={AVATAR_SIZE}
-          radius={radii.round}
-        />
-      }
-    >
-      <Skeleton width="60%" height={spacing.xl} style={styles.skeletonTitle} />
-      <Text color="textMuted" align="center">
+    <View style={styles.skeletonCard}>
+      <Skeleton height={ARTWORK_HEIGHT} radius={0} />
+      <Text preset="bodyStrong" align="center">
         {t('checking')}
       </Text>
-    </InviteCard>
+      <Skeleton width="60%" height={spacing.lg} />
+    </View>
   );
 }

@@ -4,7 +4,7 @@ import { createStylesHook } from '../../utils/createStylesHook';
 export const AVATAR_SIZE = 64;
 
 export const useStyles = createStylesHook((colors) => ({
-  help: { flexGrow: 1, justifyContent: 'center' },
+  centeredMessage: { flexGrow: 1, justifyContent: 'center' },
   // The artwork takes the height that the text and the form leave free.
   card: { flexGrow: 1 },
   artwork: { flexGrow: 1, minHeight: AVATAR_SIZE },
@@ -22,6 +22,13 @@ export const useStyles = createStylesHook((colors) => ({
     padding: spacing.xs,
   },
   badge: { marginTop: spacing.sm, maxWidth: '100%' },
-  skeletonTitle: { marginVertical: spacing.sm },
+  skeletonCard: {
+    alignItems: 'center',
+    backgroundColor: colors.surface,
+    borderRadius: radii.card,
+    gap: spacing.lg,
+    overflow: 'hidden',
+    paddingBottom: spacing.xl,
+  },
   changeCodeLink: { marginVertical: -spacing.sm },
 }));

@@ -7,11 +7,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../utils/hooks/useAnnouncement';
 import { useServices } from '../../utils/hooks/useServices';
 
 import { FramingGuide } from './FramingGuide';
@@ -24,6 +24,7 @@ export function Viewfinder({ onCode, onUnavailable, onClose }) {
   const isFocused = useIsFocused();
   const { isUnrecognized, handleScan } = useInviteScan(onCode);
   const [isTorchOn, setIsTorchOn] = useState(false);
+  useAnnouncement(isUnrecognized && t('unrecognizedCode'));
 
   return (
     <Screen
@@ -62,7 +63,14 @@ export function Viewfinder({ onCode, onUnavailable, onClose }) {
           style={styles.panel}
         >
           {isUnrecognized ? (
-            <Banner variant="error" message={t('unrecognizedCode')} />
+            <Text
+              role="alert"
+              preset="bodyStrong"
+              color="onAccentContainer"
+              align="center"
+            >
+              {t('unrecognizedCode')}
+            </Text>
           ) : (
             <Text align="center">{t('instruction')}</Text>
           )}

@@ -2,7 +2,7 @@ const inviteCodeField = {
   label: 'Invite code',
   incomplete: 'A code has 8 letters and numbers. This one has {{count}}.',
   invalidCharacters:
-    'Codes only use the letters A to Z and the numbers 2 to 9. Please check: {{characters}}',
+    'Check the {{characters}}. Codes only use the letters A to Z and the numbers 2 to 9.',
   rejections: {
     tooLong: 'That was too long. A code has just 8 letters and numbers.',
     empty: "There's nothing to paste. Copy the code or its link first.",
@@ -16,6 +16,7 @@ const inviteCodeField = {
 const joinScreen = {
   title: 'Join a team',
   instruction: 'Enter the code your goer gave you',
+  enteredCode: 'Your invite code',
   scan: 'Scan QR',
   paste: 'Paste',
   helpTitle: 'No code yet?',
@@ -23,14 +24,16 @@ const joinScreen = {
     'Your goer is the person you pray for. Ask them for their invite card or link.',
   checking: 'Checking your code…',
   lookalikes_one:
-    'Check the {{characters}}. Codes never use it, so it may be something that looks similar.',
+    'Check the {{characters}}. Codes never use it, so look for one like it.',
   lookalikes_other:
-    'Check these: {{characters}}. Codes never use them, so they may be something that looks similar.',
+    'Check the {{characters}}. Codes never use these, so look for ones like them.',
   checkAgain: 'Check this code again',
-  changeCode: 'Use another code',
-  rateLimitedTitle: 'Too many tries',
-  failedTitle: "We couldn't check your code",
-  offlineTitle: 'Joining needs a connection',
+  clearCode: 'Start again',
+  failureTitles: {
+    failed: "We couldn't check your code",
+    offline: 'Joining needs a connection',
+    rateLimited: 'Too many tries',
+  },
   offlineMessage: "We'll check this code as soon as you're back online.",
 };
 
@@ -56,6 +59,7 @@ const invitePreview = {
     message: 'This is your own code. Share it with people who will pray.',
     action: 'Go to my team',
   },
+  changeCode: 'Use another code',
   privateNotes: "Other supporters can't see your notes",
   approvalRequired:
     '{{goerName}} approves each person, so you may have a short wait.',
@@ -69,7 +73,7 @@ const invitePreview = {
 };
 
 const scanner = {
-  instruction: 'Fit the square code from your invite inside the frame.',
+  instruction: 'Fit the QR code inside the frame.',
   unrecognizedCode:
     "That QR code isn't an Alongside invite. Try the one from your goer.",
   turnTorchOn: 'Turn on the light',
@@ -78,12 +82,13 @@ const scanner = {
   undetermined: {
     title: 'Scan your invite',
     message:
-      'Alongside uses the camera to read the square code on your invite. No picture is kept. Your phone will ask you next.',
+      'Allow the camera, so it can read the square code on your invite. No picture is kept.',
     action: 'Continue',
   },
   denied: {
     title: 'The camera is turned off',
-    message: 'Type your code here, or allow the camera in Settings.',
+    message:
+      "Type your code here, or allow the camera in your phone's settings.",
     action: 'Open Settings',
   },
   unavailable: {
