@@ -28,7 +28,8 @@ export function buildGuidedDrafts() {
 export function addStoryHandlers({ api, serverData }) {
   function saveStory(id, fields) {
     const savedStory = serverData.stories.find((story) => story.id === id);
-    const story = buildStory({ ...savedStory, ...fields, id });
+    const mediaType = fields.mediaKey ? 'video' : 'none';
+    const story = buildStory({ mediaType, ...savedStory, ...fields, id });
     serverData.stories = upsertById(serverData.stories, story);
     return story;
   }

@@ -1,28 +1,23 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSelector } from 'react-redux';
 
 import { Badge } from '../../components/Badge';
 import { Text } from '../../components/Text';
-import { getLocalDate } from '../../domain/calendarDates';
 import { listWrittenSteps } from '../../domain/storyDraft';
-import { selectTimeZone } from '../../selectors/device';
-import { useDateFormat } from '../../utils/hooks/useDateFormat';
+import { usePublicationDate } from '../../utils/hooks/usePublicationDate';
 
 import { styles } from './styles';
 
 export function StoryStatus({ story, draft, isPublished, hasUnsavedEdits }) {
   const { t } = useTranslation('ownStories');
-  const { formatRelativeDate } = useDateFormat();
-  const timeZone = useSelector(selectTimeZone);
+  const publicationDate = usePublicationDate(story ?? draft);
 
   function describeStory() {
     if (!story) {
       return t('onThisPhone');
     }
-    if (story.kind === 'update' && isPublished) {
-      const date = getLocalDate(Date.parse(story.publishedAt), timeZone);
-      return t(`posted.${story.mediaType}`, { date: formatRelativeDate(date) });
+    if (publicationDate) {
+      return t(`posted.${story.mediaType}`, { date: publicationDate });
     }
     const stepCount = listWrittenSteps(draft).length;
     return stepCount > 0

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
@@ -11,6 +10,7 @@ import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { storyDraftRemoved } from '../../reducers/storyDrafts';
 import { toastShown } from '../../reducers/toast';
 import { selectOwnPublishedCount } from '../../selectors/ownStories';
+import { useRequest } from '../../utils/hooks/useRequest';
 
 const ACTION_CREATORS_BY_OPERATION = {
   publish: (draft) => saveStory(draft, 'published'),
@@ -24,25 +24,20 @@ export function StoryConfirmationSheet({ confirmation, onClose }) {
   const { t } = useTranslation('ownStories');
   const dispatch = useDispatch();
   const publishedCount = useSelector(selectOwnPublishedCount);
-  const [request, setRequest] = useState({});
+  const request = useRequest();
   const { operation, draft, title, isPublished } = confirmation ?? {};
   const texts = operation
     ? t(`confirmations.${operation}`, { title, returnObjects: true })
     : {};
 
   function closeSheet() {
-    setRequest({});
+    request.clearError();
     onClose();
   }
 
   async function runOperation() {
-    setRequest({ isPending: true });
-    const { error } = await dispatch(
-      ACTION_CREATORS_BY_OPERATION[operation](draft),
-    );
-    if (error) {
-      setRequest({ error });
-    } else {
+    const action = ACTION_CREATORS_BY_OPERATION[operation](draft);
+    if (await request.sendRequest(action)) {
       dispatch(toastShown({ title: texts.toast }));
       closeSheet();
     }

@@ -11,6 +11,7 @@ import { buildPreviewParams } from '../../actions/storyPreview';
 import { ActionSheet } from '../../components/ActionSheet';
 import { MIN_STARTER_STORY_COUNT } from '../../domain/limits';
 import { findInvalidField } from '../../domain/storyValidation';
+import { toastShown } from '../../reducers/toast';
 import { selectOwnStarters } from '../../selectors/ownStories';
 import { useListedStory } from '../OwnStoryCard/useListedStory';
 
@@ -37,6 +38,21 @@ export function OwnStoryMenu({ storyId, kind, onEdit, onPreview, onClose }) {
     onPress: () => setConfirmation({ operation, draft, title, isPublished }),
   });
 
+  const minimumText = t('atMinimum', { minCount: MIN_STARTER_STORY_COUNT });
+  const refusedDeleteAction = {
+    icon: Trash,
+    title: t('confirmations.delete.confirmLabel'),
+    subtitle: minimumText,
+    onPress: () =>
+      dispatch(
+        toastShown({
+          variant: 'info',
+          title: minimumText,
+          message: t('atMinimumHint'),
+        }),
+      ),
+  };
+
   const actions = [
     { icon: Pencil, title: t('edit'), onPress: () => onEdit(story?.id) },
     {
@@ -48,17 +64,12 @@ export function OwnStoryMenu({ storyId, kind, onEdit, onPreview, onClose }) {
     isPublished &&
       kind === 'starter' &&
       buildConfirmedAction('unpublish', EyeOff),
-    story && {
-      ...buildConfirmedAction('delete', Trash),
-      subtitle:
-        isAtMinimum && t('atMinimum', { minCount: MIN_STARTER_STORY_COUNT }),
-      isDestructive: true,
-      isDisabled: isAtMinimum,
-    },
-    !story && {
-      ...buildConfirmedAction('discard', Trash),
-      isDestructive: true,
-    },
+    story && isAtMinimum
+      ? refusedDeleteAction
+      : {
+          ...buildConfirmedAction(story ? 'delete' : 'discard', Trash),
+          isDestructive: true,
+        },
   ];
 
   return (

@@ -11,8 +11,8 @@ import { MoveButtons } from './MoveButtons';
 import { styles } from './styles';
 import { useStarterOrder } from './useStarterOrder';
 
-// With the default of 0, the drag gesture blocks scrolling and the swipe back.
-const DRAG_ACTIVATION_DISTANCE = 20;
+// Just above the distance at which scrolling starts. The default of 0 blocks scrolling.
+const DRAG_ACTIVATION_DISTANCE = 12;
 
 export function StarterList({
   heading,

@@ -26,6 +26,7 @@ export function StoryForm({
   const { t } = useTranslation('storyForm');
   const dispatch = useDispatch();
   const { draft, submission } = form;
+  const isUploading = submission.phase === 'uploading' && Boolean(draft.media);
 
   const previewButton = (
     <LinkButton
@@ -34,15 +35,14 @@ export function StoryForm({
       onPress={() => onPreview(dispatch(buildPreviewParams(draft)))}
     />
   );
-  const footer =
-    submission.phase === 'uploading' && draft.media ? (
-      <UploadProgress media={draft.media} submission={submission} />
-    ) : (
-      <>
-        <SubmissionBanner form={form} />
-        {submitButtons}
-      </>
-    );
+  const footer = isUploading ? (
+    <UploadProgress media={draft.media} submission={submission} />
+  ) : (
+    <>
+      <SubmissionBanner form={form} />
+      {submitButtons}
+    </>
+  );
 
   return (
     <Screen
@@ -54,6 +54,7 @@ export function StoryForm({
         />
       }
       footer={footer}
+      isFooterAlwaysPinned={isUploading}
     >
       <StoryMediaField form={form} onRecordVideo={onRecordVideo} />
       <StoryTextField

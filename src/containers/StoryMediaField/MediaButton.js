@@ -23,7 +23,13 @@ function describeMedia({ mediaType, fileName, byteCount, durationSeconds }, t) {
 }
 
 /** The draft's photo, first video frame or scene, as the button that changes it. */
-export function MediaButton({ draft, label, isPreparing, ...pressableProps }) {
+export function MediaButton({
+  draft,
+  label,
+  isPreparing,
+  isSubmitting,
+  onPress,
+}) {
   const { t } = useTranslation('storyForm');
   const styles = useStyles();
   const { draftFiles, VideoPlayer } = useServices();
@@ -38,7 +44,9 @@ export function MediaButton({ draft, label, isPreparing, ...pressableProps }) {
       aria-label={label}
       aria-busy={isPreparing}
       accessibilityHint={description}
-      {...pressableProps}
+      // Unlike `isDisabled`, this does not fade the picture.
+      disabled={isPreparing || isSubmitting}
+      onPress={onPress}
     >
       <StoryImage
         scene={scene}
@@ -58,12 +66,14 @@ export function MediaButton({ draft, label, isPreparing, ...pressableProps }) {
             />
           </View>
         )}
-        <Badge
-          variant="scrim"
-          icon={media ? null : Camera}
-          label={isPreparing ? t('preparingMedia') : badgeLabel}
-          style={styles.changeBadge}
-        />
+        {!isSubmitting && (
+          <Badge
+            variant="scrim"
+            icon={media ? null : Camera}
+            label={isPreparing ? t('preparingMedia') : badgeLabel}
+            style={styles.changeBadge}
+          />
+        )}
         {media && (
           <Badge
             variant="scrim"

@@ -44,8 +44,7 @@ export function StoryMediaField({ form, onRecordVideo }) {
         draft={draft}
         label={label}
         isPreparing={picker.isBusy}
-        // Unlike `isDisabled`, this does not fade the picture.
-        disabled={picker.isBusy || submission.isBusy}
+        isSubmitting={submission.isBusy}
         onPress={openMediaSheet}
       />
       {!draft.media && (

@@ -8,13 +8,13 @@ const SELECTION_RING_WIDTH = 2;
 export const useStyles = createStylesHook((colors) => ({
   field: { gap: spacing.sm },
   picture: {
-    aspectRatio: 16 / 9,
+    aspectRatio: 2,
     borderRadius: radii.card,
-    justifyContent: 'space-between',
+    justifyContent: 'flex-end',
     padding: spacing.md,
   },
   video: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
-  changeBadge: { alignSelf: 'flex-end' },
+  changeBadge: { alignSelf: 'flex-end', marginBottom: 'auto' },
   scenes: { flexDirection: 'row' },
   sceneOption: {
     borderColor: colors.background,

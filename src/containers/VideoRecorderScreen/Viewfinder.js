@@ -3,6 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Badge } from '../../components/Badge';
 import { Banner } from '../../components/Banner';
@@ -19,6 +20,7 @@ import { useVideoRecording } from './useVideoRecording';
 export function Viewfinder({ storyId, isMuted, onUnavailable, onClose }) {
   const { t } = useTranslation('videoRecorder');
   const { camera, links } = useServices();
+  const insets = useSafeAreaInsets();
   const recorderRef = useRef(null);
   const recording = useVideoRecording(recorderRef, storyId);
   const [facing, setFacing] = useState('back');
@@ -34,14 +36,17 @@ export function Viewfinder({ storyId, isMuted, onUnavailable, onClose }) {
       tone="walk"
       isScrollable={false}
       background={
-        <camera.VideoRecorder
-          ref={recorderRef}
-          facing={facing}
-          isMuted={isMuted}
-          onReady={() => setIsCameraReady(true)}
-          onUnavailable={onUnavailable}
-          style={StyleSheet.absoluteFill}
-        />
+        <>
+          <camera.VideoRecorder
+            ref={recorderRef}
+            facing={facing}
+            isMuted={isMuted}
+            onReady={() => setIsCameraReady(true)}
+            onUnavailable={onUnavailable}
+            style={StyleSheet.absoluteFill}
+          />
+          <View style={[styles.statusBarScrim, { height: insets.top }]} />
+        </>
       }
     >
       <View style={styles.overlay}>

@@ -5,6 +5,7 @@ import { palettes, radii, sizes, spacing } from '../../theme';
 const SHUTTER_SIZE = 80;
 
 export const styles = StyleSheet.create({
+  statusBarScrim: { backgroundColor: palettes.walk.mediaScrim },
   overlay: {
     flex: 1,
     gap: spacing.md,

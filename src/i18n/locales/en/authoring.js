@@ -43,7 +43,8 @@ const ownStories = {
   options: 'Options for {{title}}',
   edit: 'Edit',
   preview: 'Preview as a sender',
-  atMinimum: 'A starter set keeps at least {{minCount}} stories.',
+  atMinimum: 'A starter set keeps at least {{minCount}} stories',
+  atMinimumHint: 'Add another story first, or rewrite this one.',
   removedTitle: 'This story has been removed',
   removedMessage: 'It was deleted on another device.',
   confirmations: {
@@ -221,7 +222,8 @@ const storyEditor = {
   step: 'Step {{stepNumber}}',
   stepMissing: 'Write at least one step.',
   addStep: 'Add a step',
-  stepHint: 'Each step is one screen. You can have up to {{maxCount}}.',
+  stepHint:
+    'Each step is one screen, and you can have {{maxCount}}. Leave out any name or place that could put someone at risk.',
   removeStep: 'Remove step {{stepNumber}}',
   removeStepTitle: 'Remove step {{stepNumber}}?',
   removeStepMessage: 'What you wrote in it will be removed too.',
