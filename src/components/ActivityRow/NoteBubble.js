@@ -15,8 +15,8 @@ export function NoteBubble({ item, isIndented, onOpenMenu }) {
   const colors = useColors();
 
   return (
-    <View style={[styles.note, isIndented && styles.indentedNote]}>
-      <View style={styles.noteText}>
+    <View style={[styles.noteRow, isIndented && styles.indentedNoteRow]}>
+      <View style={styles.bubble}>
         <Text>{item.note}</Text>
       </View>
       <PressableArea
@@ -24,7 +24,7 @@ export function NoteBubble({ item, isIndented, onOpenMenu }) {
         onPress={() => onOpenMenu(item)}
         style={styles.noteMenuButton}
       >
-        <Ellipsis color={colors.onAccentContainer} size={sizes.icon} />
+        <Ellipsis color={colors.textMuted} size={sizes.icon} />
       </PressableArea>
     </View>
   );

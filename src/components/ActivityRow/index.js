@@ -23,12 +23,16 @@ export function ActivityRow({ item, timeLabel, onOpenSender, onOpenNoteMenu }) {
   const isSenderShown = Boolean(onOpenSender);
   const hasAvatar = isSenderShown && !hasLargeText;
   const isPressable = isSenderShown && Boolean(item.membershipId);
+  const label = [isSenderShown && senderName, storyTitle, timeLabel]
+    .filter(Boolean)
+    .join(', ');
   const Container = isPressable ? PressableArea : View;
 
   return (
     <View>
       <Container
         accessible
+        aria-label={label}
         onPress={
           isPressable ? () => onOpenSender(item.membershipId) : undefined
         }

@@ -20,24 +20,26 @@ export const useStyles = createStylesHook((colors) => ({
   },
   title: { flexShrink: 1 },
   time: { flexShrink: 0 },
-  note: {
+  noteRow: {
     alignItems: 'flex-start',
+    flexDirection: 'row',
+    marginBottom: spacing.lg,
+    marginTop: -spacing.xs,
+    paddingEnd: spacing.xs,
+    paddingStart: spacing.lg,
+  },
+  // The menu button takes the free column under the avatar.
+  indentedNoteRow: {
+    flexDirection: 'row-reverse',
+    gap: sizes.avatar + spacing.md - sizes.touchTarget,
+    paddingEnd: spacing.lg,
+  },
+  bubble: {
     backgroundColor: colors.accentContainer,
     borderRadius: radii.field,
     borderTopStartRadius: spacing.xs,
-    flexDirection: 'row',
-    marginBottom: spacing.lg,
-    marginEnd: spacing.lg,
-    marginStart: spacing.lg,
-    marginTop: -spacing.xs,
-  },
-  indentedNote: { marginStart: spacing.lg + sizes.avatar + spacing.md },
-  noteText: {
     flex: 1,
-    // The text runs into the empty edge of the menu button's touch target.
-    marginEnd: -spacing.sm,
-    paddingStart: spacing.md,
-    paddingVertical: spacing.md,
+    padding: spacing.md,
   },
   noteMenuButton: { alignItems: 'center', justifyContent: 'center' },
 }));

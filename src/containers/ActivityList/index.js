@@ -36,9 +36,16 @@ export function ActivityList({ query, header, emptyState, onOpenSender }) {
     }
   }
 
+  function handleScroll({ nativeEvent }) {
+    if (nativeEvent.contentOffset.y <= 0) {
+      query.dropLaterPages();
+    }
+  }
+
   return (
     <>
       <SectionList
+        testID="activity-list"
         sections={sections}
         keyExtractor={(item) => item.id}
         renderSectionHeader={({ section }) => (
@@ -74,6 +81,7 @@ export function ActivityList({ query, header, emptyState, onOpenSender }) {
           query.hasNextPage ? <NextPageFooter query={query} /> : null
         }
         onEndReached={loadNextPage}
+        onScroll={handleScroll}
         refreshControl={refreshControl}
         stickySectionHeadersEnabled={false}
         contentContainerStyle={listContentStyle}

@@ -62,6 +62,11 @@ export function CreateTeamScreen({ onCreated, onBack }) {
       footer={footer}
     >
       <FlowMessage title={t('title')} message={t('message')} />
+      <Banner
+        icon={Eye}
+        title={t('visibilityTitle')}
+        message={t('visibilityMessage')}
+      />
       <TeamNameField
         ref={nameInputRef}
         value={name}
@@ -87,11 +92,6 @@ export function CreateTeamScreen({ onCreated, onBack }) {
         autoCorrect={false}
         enterKeyHint="done"
         onChangeText={setDisplayName}
-      />
-      <Banner
-        icon={Eye}
-        title={t('visibilityTitle')}
-        message={t('visibilityMessage')}
       />
       <DiscardGuard
         message={t('discardMessage')}

@@ -57,6 +57,7 @@ export function StoryChips({ stories, selectedStory, onSelect, onFindStory }) {
           <Chip
             key={id}
             label={title}
+            numberOfLines={1}
             isSelected={id === selectedId}
             onPress={() => onSelect(id)}
             onLayout={({ nativeEvent }) => {

@@ -1,17 +1,19 @@
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Text } from '../../components/Text';
-import { sizes } from '../../theme';
 import { useColors } from '../../utils/hooks/useColors';
 
 import { useStyles } from './styles';
+
+const MARKER_SIZE = 26;
 
 export function GuideStep({ name, stepNumber, isDone, isCurrent }) {
   const { t } = useTranslation('teamHome', { keyPrefix: 'guide' });
   const styles = useStyles();
   const colors = useColors();
+  const markerSize = MARKER_SIZE * useWindowDimensions().fontScale;
   const title = t(`${name}.title`);
 
   return (
@@ -23,19 +25,22 @@ export function GuideStep({ name, stepNumber, isDone, isCurrent }) {
     >
       <View
         aria-hidden
-        style={[styles.stepMarker, isCurrent && styles.currentStepMarker]}
+        style={[
+          styles.stepMarker,
+          isCurrent && styles.currentStepMarker,
+          { height: markerSize, width: markerSize },
+        ]}
       >
         {isDone ? (
           <Check
             color={colors.primary}
-            size={sizes.smallIcon}
+            size={markerSize * 0.6}
             strokeWidth={3}
           />
         ) : (
           <Text
             preset="captionStrong"
             color={isCurrent ? 'onAccent' : 'primary'}
-            allowFontScaling={false}
           >
             {stepNumber}
           </Text>

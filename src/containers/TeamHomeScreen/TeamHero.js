@@ -20,10 +20,10 @@ const DEFAULT_SCENE = 'mountains';
 const buildScrimColors = (hexAlphas) =>
   hexAlphas.map((alpha) => palettes.walk.background + alpha);
 
-// An alpha of AD gives white text a contrast of 4.5 over a white photo.
-const STATUS_BAR_SCRIM = buildScrimColors(['AD', '73', '26', '00']);
-const FADE_SCRIM = buildScrimColors(['00', '14', '47', '85', 'AD']);
-const TITLE_SCRIM = buildScrimColors(['AD', 'CC', 'D9']);
+// Over a white photo, white text has a contrast of 3 at alpha 85, and of 4.5 at alpha AD.
+const STATUS_BAR_SCRIM = buildScrimColors(['A6', '73', '2E', '0A', '00']);
+const FADE_SCRIM = buildScrimColors(['00', '0D', '2E', '5C', '85']);
+const TITLE_SCRIM = buildScrimColors(['85', 'B8', 'CC', 'D9']);
 
 /** Shows the picture that senders see on the team cover. `senderCount` is undefined until loaded. */
 export function TeamHero({ name, senderCount, onRename }) {

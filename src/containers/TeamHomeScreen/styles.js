@@ -3,7 +3,6 @@ import { createStylesHook } from '../../utils/createStylesHook';
 
 // The first card covers this much of the hero's bottom edge.
 const CARD_OVERLAP = spacing.xxl;
-const STEP_MARKER_SIZE = 28;
 export const MIN_BAR_HEIGHT = 6;
 export const MAX_BAR_HEIGHT = 64;
 
@@ -24,7 +23,7 @@ export const useStyles = createStylesHook((colors) => ({
     paddingHorizontal: spacing.md,
     paddingTop: spacing.xs,
   },
-  heroFade: { height: 72, marginTop: -spacing.xl },
+  heroFade: { height: 80, marginTop: -spacing.xl },
   heroTitles: {
     ...contentColumn,
     paddingBottom: CARD_OVERLAP + spacing.md,
@@ -73,12 +72,10 @@ export const useStyles = createStylesHook((colors) => ({
     alignItems: 'center',
     backgroundColor: colors.primaryContainer,
     borderRadius: radii.round,
-    height: STEP_MARKER_SIZE,
     justifyContent: 'center',
-    width: STEP_MARKER_SIZE,
   },
   currentStepMarker: { backgroundColor: colors.accent },
-  stepTexts: { flex: 1, paddingTop: spacing.xs / 2 },
+  stepTexts: { flex: 1 },
   guideAction: { marginTop: spacing.xs },
 
   shortcuts: { flexDirection: 'row', gap: spacing.sm },

@@ -1,7 +1,8 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useMemo } from 'react';
-import { useSelector } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 
+import { api } from '../../api/generated/endpoints';
 import { useActivityPagesInfiniteQuery } from '../../api/pagedEndpoints';
 import { selectGoerTeamId } from '../../selectors/ownStories';
 
@@ -11,6 +12,7 @@ import { selectGoerTeamId } from '../../selectors/ownStories';
  * @param {{ storyId?: string, membershipId?: string, limit?: number }} queryParams
  */
 export function useActivity(queryParams) {
+  const dispatch = useDispatch();
   const teamId = useSelector(selectGoerTeamId);
   const query = useActivityPagesInfiniteQuery(
     teamId ? { teamId, ...queryParams } : skipToken,
@@ -21,5 +23,19 @@ export function useActivity(queryParams) {
     [currentData],
   );
 
-  return { ...query, items };
+  // Each live update refetches every loaded page in sequence, which is slow on a weak connection.
+  function dropLaterPages() {
+    dispatch(
+      api.util.updateQueryData(
+        'activityPages',
+        query.originalArgs,
+        ({ pages, pageParams }) => {
+          pages.splice(1);
+          pageParams.splice(1);
+        },
+      ),
+    );
+  }
+
+  return { ...query, items, dropLaterPages };
 }

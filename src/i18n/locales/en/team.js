@@ -12,9 +12,9 @@ export const team = {
     displayNameHint: 'What your supporters call you.',
     sharedDisplayNameHint: "This is your name on every team you're on.",
     displayNameRequired: 'Add a name, so people know who they are praying for.',
-    visibilityTitle: 'Anyone with your code sees both names',
+    visibilityTitle: 'Choose names that are safe to share',
     visibilityMessage:
-      "A nickname is fine. Leave out any name or place that isn't safe to share.",
+      'Anyone with your invite code sees the team name and your name. A nickname is fine.',
     submit: 'Create team',
     discardMessage: "Your team hasn't been created yet.",
   },
@@ -75,14 +75,14 @@ export const team = {
         action: 'Share your code',
       },
       update: {
-        title: 'Tell them what is new',
+        title: "Tell them what's new",
         message: 'A photo and a sentence are enough.',
         action: 'Write an update',
       },
     },
     rename: {
       title: 'Rename team',
-      hint: 'Your senders, and anyone with your code, see this name.',
+      hint: 'Anyone with your code can see this name.',
       toast: 'Team renamed',
     },
   },
