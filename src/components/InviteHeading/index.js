@@ -3,6 +3,8 @@ import { View } from 'react-native';
 
 import { Text } from '../Text';
 
+import { styles } from './styles';
+
 /** The two lines above an invite's QR code. They name `team` and its goer only if `includesNames`. */
 export function InviteHeading({ team, includesNames, ...textProps }) {
   const { t } = useTranslation('invitation', {
@@ -16,6 +18,7 @@ export function InviteHeading({ team, includesNames, ...textProps }) {
         aria-level={2}
         preset={includesNames ? 'subtitle' : 'display'}
         align="center"
+        style={includesNames && styles.teamName}
         {...textProps}
       >
         {t('title', { teamName: team.name })}

@@ -29,6 +29,7 @@ export function InviteCardScreen({ includesNames, onOpenStarterSet, onClose }) {
         <Screen
           tone="flow"
           header={header}
+          isFooterAlwaysPinned
           footer={
             <Button
               icon={Share}

@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native';
 import { palettes, radii, sizes, spacing } from '../../theme';
 
 // The proportions of a 4 × 6 inch print.
-export const CARD_WIDTH = 384;
-export const CARD_HEIGHT = 576;
+export const CARD_WIDTH = 356;
+export const CARD_HEIGHT = 534;
 
 const colors = palettes.light;
 
@@ -19,7 +19,7 @@ export const styles = StyleSheet.create({
   // Long names take their height from the scene first, then from the QR code.
   scene: { flex: 1 },
   heading: { paddingHorizontal: spacing.xl, paddingTop: spacing.sm },
-  qrCode: { flexShrink: 1, height: 208 },
+  qrCode: { flexShrink: 1, height: 192 },
   steps: {
     backgroundColor: colors.primaryContainer,
     gap: spacing.sm,

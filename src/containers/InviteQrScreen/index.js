@@ -19,7 +19,7 @@ import { styles } from './styles';
 // Larger text would push the QR code out of the window.
 const MAX_FONT_SCALE = 1.2;
 // Leaves room for the heading and the code in a short window.
-const MAX_QR_HEIGHT_RATIO = 0.53;
+const MAX_QR_HEIGHT_RATIO = 0.5;
 
 export function InviteQrScreen({ includesNames, onOpenStarterSet, onClose }) {
   const { t } = useTranslation('invitation');

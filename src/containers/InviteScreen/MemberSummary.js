@@ -30,13 +30,17 @@ export function MemberSummary({ teamId, onOpenMembers }) {
       )}
       <ListRow
         icon={Users}
-        title={t('members')}
+        title={
+          summary?.senderCount > 0
+            ? t('membersWithCount', { senderCount: summary.senderCount })
+            : t('members')
+        }
         subtitle={
           newestName
             ? t('newestMember', { name: newestName })
             : t('membersHint')
         }
-        value={summary?.senderCount}
+
         onPress={() => onOpenMembers('active')}
       />
     </ListGroup>

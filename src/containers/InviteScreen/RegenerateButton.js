@@ -6,9 +6,16 @@ import { regenerateInvite } from '../../actions/ownInvite';
 import { Button } from '../../components/Button';
 import { RequestSheet } from '../RequestSheet';
 
+/** Calls `onRegenerated` after the sheet is gone, because closing returns focus to this button. */
 export function RegenerateButton({ teamId, onRegenerated }) {
   const { t } = useTranslation('regenerateSheet');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [isRegenerated, setIsRegenerated] = useState(false);
+
+  function openSheet() {
+    setIsRegenerated(false);
+    setIsSheetOpen(true);
+  }
 
   return (
     <>
@@ -16,7 +23,7 @@ export function RegenerateButton({ teamId, onRegenerated }) {
         icon={RefreshCw}
         label={t('invite:regenerate')}
         variant="text"
-        onPress={() => setIsSheetOpen(true)}
+        onPress={openSheet}
       />
       <RequestSheet
         isOpen={isSheetOpen}
@@ -27,8 +34,9 @@ export function RegenerateButton({ teamId, onRegenerated }) {
         isDestructive
         createRequest={() => regenerateInvite(teamId)}
         toast={{ title: t('toast') }}
-        onSuccess={onRegenerated}
+        onSuccess={() => setIsRegenerated(true)}
         onClose={() => setIsSheetOpen(false)}
+        onClosed={isRegenerated ? onRegenerated : undefined}
       />
     </>
   );

@@ -1,6 +1,10 @@
+import Image from 'lucide-react-native/icons/image';
+import Maximize from 'lucide-react-native/icons/maximize';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
 import { ListGroup } from '../../components/ListGroup';
 import { NavigationHeader } from '../../components/NavigationHeader';
 import { Screen } from '../../components/Screen';
@@ -15,7 +19,7 @@ import { CodeCard } from './CodeCard';
 import { ConnectionBanner } from './ConnectionBanner';
 import { MemberSummary } from './MemberSummary';
 import { RegenerateButton } from './RegenerateButton';
-import { ShareButtons } from './ShareButtons';
+import { ShareMessageButton } from './ShareMessageButton';
 
 export function InviteScreen({
   onOpenCard,
@@ -37,13 +41,12 @@ export function InviteScreen({
           tone="flow"
           header={header}
           scrollViewRef={scrollViewRef}
+          isFooterAlwaysPinned
           footer={
-            <ShareButtons
+            <ShareMessageButton
               team={team}
               invite={invite}
               includesNames={includesNames}
-              onOpenCard={() => onOpenCard({ includesNames })}
-              onOpenQr={() => onOpenQr({ includesNames })}
             />
           }
         >
@@ -57,6 +60,20 @@ export function InviteScreen({
           <Text align="center">
             {invite.requiresApproval ? t('approvedAccess') : t('openAccess')}
           </Text>
+          <ButtonRow>
+            <Button
+              icon={Image}
+              label={t('shareCard')}
+              variant="outlined"
+              onPress={() => onOpenCard({ includesNames })}
+            />
+            <Button
+              icon={Maximize}
+              label={t('fullScreen')}
+              variant="outlined"
+              onPress={() => onOpenQr({ includesNames })}
+            />
+          </ButtonRow>
           <MemberSummary teamId={team.id} onOpenMembers={onOpenMembers} />
           <SectionHeading title={t('settingsHeading')} />
           <AccessSettings teamId={team.id} invite={invite} />

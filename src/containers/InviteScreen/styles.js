@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native';
 import { spacing, textPresets } from '../../theme';
 
 export const styles = StyleSheet.create({
-  scene: { height: 84 },
+  scene: { height: 64 },
   cardBody: {
-    gap: spacing.xs,
-    paddingBottom: spacing.md,
+    gap: spacing.sm,
+    paddingBottom: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.sm,
   },

@@ -1,6 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { getErrorMessage } from '../../api/errors';
@@ -34,9 +34,13 @@ export function MemberListHeader({
   return (
     <View style={styles.header}>
       <PageHeading title={t('title')} subtitle={t(`${status}.subtitle`)} />
-      <View
+      <ScrollView
+        horizontal
         role="radiogroup"
         aria-label={t('filterLabel')}
+        keyboardShouldPersistTaps="handled"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.filterContent}
         style={styles.filters}
       >
         {filters.map(({ value, memberCount }) => {
@@ -54,7 +58,7 @@ export function MemberListHeader({
             />
           );
         })}
-      </View>
+      </ScrollView>
       <TextField
         label={t('search')}
         placeholder={t('search')}

@@ -1,3 +1,4 @@
+import moment from 'moment-timezone';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -5,28 +6,31 @@ import { useSelector } from 'react-redux';
 import { Avatar } from '../../components/Avatar';
 import { ListRow } from '../../components/ListRow';
 import { getLocalDate } from '../../domain/calendarDates';
-import { selectTimeZone } from '../../selectors/device';
+import { selectTimeZone, selectToday } from '../../selectors/device';
 import { useDateFormat } from '../../utils/hooks/useDateFormat';
 
 import { MemberActions } from './MemberActions';
 import { styles } from './styles';
 
-// With less width than this for the avatar and name, the actions wrap below them.
-const MIN_IDENTITY_WIDTH = 210;
+// The avatar with the row's padding.
+const AVATAR_COLUMN_WIDTH = 88;
+// With less width than this for the name, the actions wrap below it.
+const MIN_NAME_WIDTH = 96;
 
 export function MemberRow({ teamId, member, onOpen, onChange }) {
   const { t } = useTranslation('members');
   const { formatDate, formatInstantTime } = useDateFormat();
   const timeZone = useSelector(selectTimeZone);
-  const flexBasis = MIN_IDENTITY_WIDTH * useWindowDimensions().fontScale;
+  const today = useSelector(selectToday);
+  const flexBasis =
+    AVATAR_COLUMN_WIDTH + MIN_NAME_WIDTH * useWindowDimensions().fontScale;
   const { avatarKey, displayName, joinedAt, status } = member;
   const joinDate = getLocalDate(Date.parse(joinedAt), timeZone);
+  const isThisYear = moment.utc(joinDate).isSame(moment.utc(today), 'year');
+  const date = formatDate(joinDate, isThisYear ? 'short' : 'withYear');
   const subtitlesByStatus = {
-    active: t('joinedOn', { date: formatDate(joinDate, 'withYear') }),
-    pending: t('askedOn', {
-      date: formatDate(joinDate, 'short'),
-      time: formatInstantTime(joinedAt),
-    }),
+    active: t('joinedOn', { date }),
+    pending: t('askedOn', { date, time: formatInstantTime(joinedAt) }),
   };
 
   return (

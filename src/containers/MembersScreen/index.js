@@ -4,8 +4,8 @@ import { FlatList } from 'react-native';
 import { useSelector } from 'react-redux';
 
 import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
 import { GroupedListItem } from '../../components/GroupedListItem';
+import { LinkButton } from '../../components/LinkButton';
 import { NavigationHeader } from '../../components/NavigationHeader';
 import { listContentStyle, Screen } from '../../components/Screen';
 import { selectGoerTeamId } from '../../selectors/ownStories';
@@ -36,6 +36,7 @@ export function MembersScreen({
     status,
     searchText,
   });
+  const hasBulkActions = status === 'pending' && members.length > 1;
 
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetching && !query.isError) {
@@ -46,21 +47,25 @@ export function MembersScreen({
   return (
     <Screen
       isScrollable={false}
-      header={<NavigationHeader onBack={onBack} />}
+      header={
+        <NavigationHeader
+          onBack={onBack}
+          action={
+            hasBulkActions && (
+              <LinkButton
+                label={t('declineAll')}
+                onPress={() => setChange({ type: 'decline', members })}
+              />
+            )
+          }
+        />
+      }
       footer={
-        status === 'pending' &&
-        members.length > 1 && (
-          <ButtonRow>
-            <Button
-              label={t('declineAll')}
-              variant="outlined"
-              onPress={() => setChange({ type: 'decline', members })}
-            />
-            <Button
-              label={t('approveAll')}
-              onPress={() => setChange({ type: 'approve', members })}
-            />
-          </ButtonRow>
+        hasBulkActions && (
+          <Button
+            label={t('approveAll')}
+            onPress={() => setChange({ type: 'approve', members })}
+          />
         )
       }
     >

@@ -4,7 +4,8 @@ import { spacing } from '../../theme';
 
 export const styles = StyleSheet.create({
   header: { gap: spacing.md, marginBottom: spacing.lg },
-  filters: { columnGap: spacing.sm, flexDirection: 'row', flexWrap: 'wrap' },
+  filters: { flexGrow: 0, marginHorizontal: -spacing.lg },
+  filterContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
   footer: { gap: spacing.sm, marginTop: spacing.lg },
   row: {
     alignItems: 'center',
@@ -17,7 +18,7 @@ export const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: spacing.xs,
     paddingEnd: spacing.md,
-    paddingVertical: spacing.sm,
+    paddingVertical: spacing.xs,
   },
   link: { paddingEnd: spacing.xs },
 });

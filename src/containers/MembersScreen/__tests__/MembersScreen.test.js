@@ -30,9 +30,7 @@ describe('senders', () => {
       timeZone: 'America/New_York',
     });
 
-    expect(
-      await screen.findByText('Joined January 31, 2027'),
-    ).toBeOnTheScreen();
+    expect(await screen.findByText('Joined Jan 31')).toBeOnTheScreen();
   });
 
   it('are searched once, after typing pauses', async () => {

@@ -60,7 +60,7 @@ export const invites = {
     limitValue_one: '{{count, number}} person',
     limitValue_other: '{{count, number}} people',
     approval: 'Approve new senders',
-    approvalHint: 'People wait until you let them in.',
+    approvalHint: 'They wait until you say yes.',
     saving: 'Saving…',
     approvalError: "That setting wasn't saved",
     namesHeading: 'What you share',
@@ -68,6 +68,7 @@ export const invites = {
     namesHint:
       'On the message, the card and the QR screen. Whoever enters the code sees both either way.',
     members: 'Members',
+    membersWithCount: 'Members · {{senderCount, number}}',
     membersHint: 'The people who join to pray for you',
     waiting_one: '{{count, number}} person is waiting',
     waiting_other: '{{count, number}} people are waiting',
@@ -114,7 +115,7 @@ export const invites = {
 
   inviteCard: {
     title: 'Invite card',
-    hint: 'Print it at 4 × 6 inches (10 × 15 cm), or send it as a picture. It stops working if you regenerate the code.',
+    hint: 'Print it at 4×6 inches (10×15 cm), or send it as a picture. It stops working if you regenerate the code.',
     share: 'Share or print',
   },
 };

@@ -20,14 +20,14 @@ export const members = {
     },
     pending: {
       filter: 'Waiting',
-      subtitle: 'They see no stories until you approve them.',
+      subtitle: "They can't read your stories yet.",
       emptyTitle: 'Nobody is waiting',
       emptyMessage:
         'With "Approve new senders" on, people who enter your code wait here.',
     },
     removed: {
       filter: 'Removed',
-      subtitle: 'No code of yours works for these people.',
+      subtitle: 'None of your codes work for them.',
       emptyTitle: 'Nobody has been removed',
       emptyMessage:
         'People you remove or decline are listed here, so you can allow them back.',
