@@ -28,7 +28,7 @@ function computeInsetBounds(frame, aspectRatio) {
 
 /**
  * The story's scene, and over it the photo or video. Media that cropping would spoil is inset
- * whole on the dimmed scene, unless it is only a backdrop.
+ * whole, without the scene, unless it is only a backdrop.
  */
 export function MediaLayers({ scene, media, frame, isBackdrop }) {
   const styles = useStyles();
@@ -47,10 +47,10 @@ export function MediaLayers({ scene, media, frame, isBackdrop }) {
 
   return (
     <>
-      <Scene name={scene} style={fillStyle} />
-      {(isInset || media.videoSource) && <View style={styles.sceneScrim} />}
+      {!isInset && <Scene name={scene} style={fillStyle} />}
+      {media.videoSource && <View style={styles.sceneScrim} />}
       {!hasFailed && (
-        <View aria-hidden style={mediaStyle}>
+        <View aria-hidden testID="walk-media" style={mediaStyle}>
           <StoryMedia
             media={media}
             contentFit={isMeasured ? 'cover' : 'contain'}

@@ -36,6 +36,7 @@ export function WalkHero({ story, localMedia, isPrayerStep, header }) {
 
   return (
     <View
+      testID="walk-hero"
       onLayout={({ nativeEvent }) => setLayout(nativeEvent.layout)}
       style={[styles.hero, { marginTop: insets.top }]}
     >

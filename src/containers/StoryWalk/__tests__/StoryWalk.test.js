@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import {
@@ -71,6 +71,21 @@ describe('a photo', () => {
     const [{ uri }] = getPicture().props.source;
 
     expect(device.services.imageCache.cachedUrls).toContain(uri);
+  });
+
+  it('that is landscape keeps its proportions in a portrait frame', async () => {
+    await act(async () => {
+      fireEvent(screen.getByTestId('walk-hero'), 'layout', {
+        nativeEvent: { layout: { width: 432, height: 520 } },
+      });
+      getPicture().props.onLoad({
+        nativeEvent: { source: { width: 2000, height: 1000 } },
+      });
+    });
+
+    expect(
+      screen.getByTestId('walk-media', { includeHiddenElements: true }),
+    ).toHaveStyle({ width: 400, height: 200 });
   });
 
   it('that fails leaves the caption beside an explanation', async () => {
