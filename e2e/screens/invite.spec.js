@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { getButton, getField } from '../support/authoring';
+import { getButton } from '../support/authoring';
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 import { failRequests, holdRequests, setOffline } from '../support/network';

@@ -52,7 +52,12 @@ export function ListRow({
           />
         )}
         <View style={styles.texts}>
-          <Text preset="bodyStrong" color={isDestructive ? 'error' : 'text'}>
+          {/* A right-to-left name would otherwise align opposite its subtitle. */}
+          <Text
+            preset="bodyStrong"
+            align="left"
+            color={isDestructive ? 'error' : 'text'}
+          >
             {title}
           </Text>
           {Boolean(subtitle) && (

@@ -13,8 +13,7 @@ export const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
-  // A right-to-left name would otherwise align opposite its subtitle.
-  texts: { alignItems: 'flex-start', flex: 1 },
+  texts: { flex: 1 },
   inlineValue: { maxWidth: '40%', textAlign: 'right' },
   trailing: { maxWidth: '50%', paddingEnd: spacing.lg },
 });

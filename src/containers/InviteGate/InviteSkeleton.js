@@ -6,7 +6,7 @@ import { radii, spacing } from '../../theme';
 
 import { styles } from './styles';
 
-const SCENE_HEIGHT = 64;
+const SCENE_HEIGHT = 76;
 const QR_SIZE = 180;
 
 export function InviteSkeleton() {

@@ -4,7 +4,6 @@ import { useDispatch } from 'react-redux';
 import { updateInvite } from '../../actions/ownInvite';
 import { getErrorMessage } from '../../api/errors';
 import { Banner } from '../../components/Banner';
-import { ToneProvider } from '../../components/ToneProvider';
 import {
   computeRaisedInviteLimit,
   isNearInviteLimit,
@@ -36,16 +35,14 @@ export function InviteLimitBanner({ teamId, uses, maxUses }) {
   }
 
   return (
-    <ToneProvider tone="system">
-      <Banner
-        variant={error ? 'error' : 'warning'}
-        title={t('title', { count: Math.max(maxUses - uses, 0) })}
-        message={getErrorMessage(error) ?? message}
-        actionLabel={
-          isPending ? t('raising') : t('raise', { limit: raisedLimit })
-        }
-        onAction={canRaiseLimit ? raiseLimit : undefined}
-      />
-    </ToneProvider>
+    <Banner
+      variant={error ? 'error' : 'warning'}
+      title={t('title', { count: Math.max(maxUses - uses, 0) })}
+      message={getErrorMessage(error) ?? message}
+      actionLabel={
+        isPending ? t('raising') : t('raise', { limit: raisedLimit })
+      }
+      onAction={canRaiseLimit ? raiseLimit : undefined}
+    />
   );
 }

@@ -8,6 +8,7 @@ import { InviteQrCode } from '../../components/InviteQrCode';
 import { NavigationHeader } from '../../components/NavigationHeader';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { ToneProvider } from '../../components/ToneProvider';
 import { formatInviteAddress } from '../../domain/inviteAddress';
 import { sizes, spacing } from '../../theme';
 import { useServices } from '../../utils/hooks/useServices';
@@ -60,11 +61,13 @@ export function InviteQrScreen({ includesNames, onOpenStarterSet, onClose }) {
               {t('typedAddress', { address: formatInviteAddress(invite.url) })}
             </Text>
           </View>
-          <InviteLimitBanner
-            teamId={team.id}
-            uses={invite.uses}
-            maxUses={invite.maxUses}
-          />
+          <ToneProvider tone="light">
+            <InviteLimitBanner
+              teamId={team.id}
+              uses={invite.uses}
+              maxUses={invite.maxUses}
+            />
+          </ToneProvider>
         </Screen>
       )}
     </InviteGate>

@@ -11,6 +11,7 @@ import { Screen } from '../../components/Screen';
 import { SectionHeading } from '../../components/SectionHeading';
 import { SwitchRow } from '../../components/SwitchRow';
 import { Text } from '../../components/Text';
+import { ToneProvider } from '../../components/ToneProvider';
 import { InviteGate } from '../InviteGate';
 import { InviteLimitBanner } from '../InviteLimitBanner';
 
@@ -51,11 +52,13 @@ export function InviteScreen({
           }
         >
           <ConnectionBanner error={refreshError} onRetry={refetch} />
-          <InviteLimitBanner
-            teamId={team.id}
-            uses={invite.uses}
-            maxUses={invite.maxUses}
-          />
+          <ToneProvider tone="light">
+            <InviteLimitBanner
+              teamId={team.id}
+              uses={invite.uses}
+              maxUses={invite.maxUses}
+            />
+          </ToneProvider>
           <CodeCard team={team} invite={invite} includesNames={includesNames} />
           <Text align="center">
             {invite.requiresApproval ? t('approvedAccess') : t('openAccess')}

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { spacing, textPresets } from '../../theme';
 
 export const styles = StyleSheet.create({
-  scene: { height: 64 },
+  scene: { height: 76 },
   cardBody: {
     gap: spacing.sm,
     paddingBottom: spacing.sm,
