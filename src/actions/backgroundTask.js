@@ -18,6 +18,7 @@ export function runBackgroundTask() {
     // A removal or a 401 has started cancellations, which must finish before the task does.
     await dispatch(reconcileReminders());
     await locks.session.waitForUnlock();
+    await locks.mediaCache.waitForUnlock();
   };
 }
 
