@@ -2,7 +2,6 @@ import Camera from 'lucide-react-native/icons/camera';
 import ImageIcon from 'lucide-react-native/icons/image';
 import Video from 'lucide-react-native/icons/video';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Badge } from '../../components/Badge';
 import { PressableArea } from '../../components/PressableArea';
@@ -11,6 +10,7 @@ import { useServices } from '../../utils/hooks/useServices';
 import { convertToMegabytes, formatDuration } from '../../utils/mediaFormat';
 
 import { useStyles } from './styles';
+import { UncroppedMedia } from './UncroppedMedia';
 
 function describeMedia({ mediaType, fileName, byteCount, durationSeconds }, t) {
   if (!fileName) {
@@ -32,7 +32,7 @@ export function MediaButton({
 }) {
   const { t } = useTranslation('storyForm');
   const styles = useStyles();
-  const { draftFiles, VideoPlayer } = useServices();
+  const { draftFiles } = useServices();
   const { media, scene } = draft;
   const fileUri = media?.fileName && draftFiles.getFileUri(media.fileName);
   const isVideo = media?.mediaType === 'video';
@@ -51,21 +51,9 @@ export function MediaButton({
       <StoryImage
         scene={scene}
         mediaKey={fileUri ? null : media?.key}
-        localUri={isVideo ? null : fileUri}
         style={styles.picture}
       >
-        {isVideo && fileUri && (
-          <View aria-hidden style={styles.video}>
-            <VideoPlayer
-              source={{ uri: fileUri }}
-              isPlaying={false}
-              isMuted
-              contentFit="cover"
-              onStatusChange={() => {}}
-              style={styles.video}
-            />
-          </View>
-        )}
+        {fileUri && <UncroppedMedia uri={fileUri} isVideo={isVideo} />}
         {!isSubmitting && (
           <Badge
             variant="scrim"

@@ -13,7 +13,11 @@ export const useStyles = createStylesHook((colors) => ({
     justifyContent: 'flex-end',
     padding: spacing.md,
   },
-  video: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  letterbox: {
+    ...StyleSheet.absoluteFill,
+    backgroundColor: colors.primaryContainer,
+    pointerEvents: 'none',
+  },
   changeBadge: { alignSelf: 'flex-end', marginBottom: 'auto' },
   scenes: { flexDirection: 'row' },
   sceneOption: {

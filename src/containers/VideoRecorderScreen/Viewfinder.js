@@ -2,8 +2,7 @@ import MicOff from 'lucide-react-native/icons/mic-off';
 import X from 'lucide-react-native/icons/x';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ScrollView, View } from 'react-native';
 
 import { Badge } from '../../components/Badge';
 import { Banner } from '../../components/Banner';
@@ -13,14 +12,14 @@ import { useDeferredClose } from '../../utils/hooks/useDeferredClose';
 import { useServices } from '../../utils/hooks/useServices';
 import { formatDuration } from '../../utils/mediaFormat';
 
+import { CameraFrame } from './CameraFrame';
 import { RecorderControls } from './RecorderControls';
 import { styles } from './styles';
 import { useVideoRecording } from './useVideoRecording';
 
 export function Viewfinder({ storyId, isMuted, onUnavailable, onClose }) {
   const { t } = useTranslation('videoRecorder');
-  const { camera, links } = useServices();
-  const insets = useSafeAreaInsets();
+  const { links } = useServices();
   const recorderRef = useRef(null);
   const recording = useVideoRecording(recorderRef, storyId);
   const [facing, setFacing] = useState('back');
@@ -36,17 +35,13 @@ export function Viewfinder({ storyId, isMuted, onUnavailable, onClose }) {
       tone="walk"
       isScrollable={false}
       background={
-        <>
-          <camera.VideoRecorder
-            ref={recorderRef}
-            facing={facing}
-            isMuted={isMuted}
-            onReady={() => setIsCameraReady(true)}
-            onUnavailable={onUnavailable}
-            style={StyleSheet.absoluteFill}
-          />
-          <View style={[styles.statusBarScrim, { height: insets.top }]} />
-        </>
+        <CameraFrame
+          ref={recorderRef}
+          facing={facing}
+          isMuted={isMuted}
+          onReady={() => setIsCameraReady(true)}
+          onUnavailable={onUnavailable}
+        />
       }
     >
       <View style={styles.overlay}>

@@ -5,7 +5,11 @@ import { palettes, radii, sizes, spacing } from '../../theme';
 const SHUTTER_SIZE = 80;
 
 export const styles = StyleSheet.create({
-  statusBarScrim: { backgroundColor: palettes.walk.mediaScrim },
+  cameraFrame: {
+    alignSelf: 'center',
+    borderRadius: radii.card,
+    overflow: 'hidden',
+  },
   overlay: {
     flex: 1,
     gap: spacing.md,
@@ -24,8 +28,9 @@ export const styles = StyleSheet.create({
   notices: { flexGrow: 1, gap: spacing.md, justifyContent: 'flex-end' },
   controls: {
     backgroundColor: palettes.walk.mediaScrim,
-    borderRadius: radii.sheet,
     gap: spacing.md,
+    marginBottom: -spacing.lg,
+    marginHorizontal: -spacing.lg,
     padding: spacing.lg,
   },
   shutter: {
