@@ -85,6 +85,8 @@ test('An active stretch', async ({ backend, openApp }) => {
   );
   const page = await openAppAt(openApp, { account, now: '2099-03-12T09:00Z' });
 
+  await captureWithText(page, 'Stretch status on Covers', 'Ends Sunday');
+
   await openStretchesTab(page);
   await captureWithText(page, 'Stretches', 'With Tom');
 
@@ -101,7 +103,7 @@ test('An active stretch', async ({ backend, openApp }) => {
   await captureWithText(
     page,
     'Your stretch, snoozed offline',
-    'Nothing planned',
+    'Not a planned day',
   );
 
   await getButton(page, 'End early').click();
@@ -128,8 +130,10 @@ test('A stretch with the longest names', async ({ backend, openApp }) => {
   });
 
   await openStretch(page);
+  await captureWithText(page, 'Your stretch, prayed today', 'an extra day');
+
   await page.getByText('Alarms & reminders').scrollIntoViewIfNeeded();
-  await captureWithText(page, 'Your stretch, prayed today', 'Prayed today');
+  await captureScreen(page, 'Your stretch, exact timing on Android');
 
   await setNow(page, '2099-04-16T09:00Z');
   await captureWithText(page, 'Stretch completed, no figure', 'Thank you');

@@ -10,7 +10,7 @@ export const useStyles = createStylesHook((colors) => ({
     color: colors.text,
     fontFamily: fontFamilies.regular,
     fontSize: textPresets.body.fontSize,
-    marginBottom: spacing.xs,
+    marginBottom: spacing.sm,
   },
   figure: {
     color: colors.primary,

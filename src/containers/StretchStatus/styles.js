@@ -2,6 +2,8 @@ import { StyleSheet } from 'react-native';
 
 import { spacing } from '../../theme';
 
+const MIN_BAR_WIDTH = 48;
+
 export const styles = StyleSheet.create({
   row: {
     alignItems: 'center',
@@ -18,7 +20,7 @@ export const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
   },
-  bar: { flexBasis: spacing.xxl, flexGrow: 1 },
+  bar: { flexBasis: MIN_BAR_WIDTH, flexGrow: 1 },
   detail: {
     alignItems: 'center',
     flexDirection: 'row',

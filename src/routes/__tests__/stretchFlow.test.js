@@ -15,6 +15,11 @@ const listDeliveredInstants = ({ services }) =>
     new Date(timestamp).toISOString(),
   );
 
+async function completeWalk() {
+  await pressControl('Next');
+  await pressControl('I prayed');
+}
+
 it('acceptance 6: day 7 of a stretch with four prayed days reads "4 of 7" and counts no missed day', async () => {
   await renderActiveStretch({
     now: '2027-03-07T07:00Z',
@@ -49,8 +54,7 @@ it("acceptance 8: a sender who has prayed today gets no reminder until tomorrow'
   const device = await renderActiveStretch();
 
   await pressControl('Pray now');
-  await pressControl('Next');
-  await pressControl('I prayed');
+  await completeWalk();
   await setNow(device, '2027-03-02T08:00Z');
 
   expect(listDeliveredInstants(device)).toEqual(['2027-03-02T08:00:00.000Z']);
@@ -85,6 +89,18 @@ describe('starting a stretch', () => {
     await pressControl('Allow reminders');
 
     expect(await screen.findByText('Today at 8:00 AM')).toBeOnTheScreen();
+  });
+
+  it('asks again after "Not now" on the general explanation', async () => {
+    await renderSenderApp({ permission: 'undetermined' });
+    await pressControl(/^Highland Clinic/);
+    await completeWalk();
+    await pressControl('Not now');
+
+    await pressControl(/^Start a stretch for/);
+    await pressControl('Start stretch');
+
+    expect(screen.getByText('A gentle nudge')).toBeOnTheScreen();
   });
 
   it('continues without reminders after "Not now"', async () => {

@@ -22,7 +22,7 @@ describe("today's state", () => {
   it.each([
     ['Prayed today', { prayerEvents: buildPrayerEvents(['2027-03-01']) }],
     [
-      'Nothing planned today',
+      'Not a planned day',
       {
         now: '2027-03-02T07:00Z',
         stretches: [buildStretch({ cadence: 'every2' })],

@@ -40,7 +40,7 @@ export const stretches = {
     },
     prayedToday: 'Prayed today',
     prayedOnUnplannedDay: 'Prayed today, an extra day',
-    unplannedDay: 'Nothing planned today',
+    unplannedDay: 'Not a planned day',
   },
   stretches: {
     title: 'Stretches',
