@@ -74,6 +74,8 @@ export function useCodeSignIn(email) {
     }
   }
 
+  const hasFailed = Boolean(verification.error);
+  const errorCode = getErrorCode(verification.error);
   return {
     code,
     changeCode,
@@ -81,9 +83,9 @@ export function useCodeSignIn(email) {
     errorMessage: isTooLong
       ? t('tooLong')
       : getErrorMessage(verification.error ?? resend.error),
-    canRetry:
-      Boolean(verification.error) &&
-      !REFUSAL_CODES.includes(getErrorCode(verification.error)),
+    /** True after a failure that another typed number cannot fix. */
+    isBlocked: hasFailed && errorCode !== 'sign_in_code_incorrect',
+    canRetry: hasFailed && !REFUSAL_CODES.includes(errorCode),
     retryVerification: () => verifyCode(code),
     isResending: resend.isPending,
     resendEmail,

@@ -12,7 +12,7 @@ import { useServices } from '../../utils/hooks/useServices';
 
 import { styles } from './styles';
 
-const AVATAR_SIZE = 128;
+const AVATAR_SIZE = 104;
 
 export function AvatarField({ form }) {
   const { t } = useTranslation('profile');

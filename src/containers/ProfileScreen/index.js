@@ -9,9 +9,9 @@ import { Screen } from '../../components/Screen';
 import { TextField } from '../../components/TextField';
 import { MAX_DISPLAY_NAME_LENGTH } from '../../domain/limits';
 import { selectGoerTeam } from '../../selectors/teams';
+import { DiscardGuard } from '../DiscardGuard';
 
 import { AvatarField } from './AvatarField';
-import { DiscardGuard } from './DiscardGuard';
 import { useProfileForm } from './useProfileForm';
 
 export function ProfileScreen({ onClose }) {
@@ -54,6 +54,7 @@ export function ProfileScreen({ onClose }) {
         message={isGoer ? t('goerVisibility') : t('senderVisibility')}
       />
       <DiscardGuard
+        message={t('discardMessage')}
         hasChanges={form.hasChanges}
         isSaved={form.isSaved}
         onClose={onClose}

@@ -4,9 +4,7 @@ import { useDispatch, useSelector } from 'react-redux';
 
 import { saveProfile } from '../../actions/account';
 import { getErrorMessage } from '../../api/errors';
-import { MAX_DISPLAY_NAME_LENGTH } from '../../domain/limits';
-import { countCharacters } from '../../domain/text';
-import { normalizeTypedText } from '../../domain/typedText';
+import { isDisplayNameValid } from '../../domain/names';
 import { toastShown } from '../../reducers/toast';
 import { selectProfile } from '../../selectors/session';
 import { useRequest } from '../../utils/hooks/useRequest';
@@ -25,14 +23,14 @@ export function useProfileForm() {
 
   const savedName = profile?.displayName ?? '';
   const name = editedName ?? savedName;
-  const isNameBlank = normalizeTypedText(name) === '';
+  const isNameValid = isDisplayNameValid(name);
 
   // The screen closes during an upload only when the user discards their changes.
   useEffect(() => () => uploadControllerRef.current?.abort(), []);
 
   async function submitForm() {
     setHasSubmitted(true);
-    if (isNameBlank || countCharacters(name) > MAX_DISPLAY_NAME_LENGTH) {
+    if (!isNameValid) {
       return;
     }
     uploadControllerRef.current = new AbortController();
@@ -47,7 +45,7 @@ export function useProfileForm() {
   return {
     name,
     setName: setEditedName,
-    nameError: hasSubmitted && isNameBlank ? t('nameRequired') : undefined,
+    nameError: hasSubmitted && !isNameValid ? t('nameRequired') : undefined,
     photo,
     setPhoto,
     avatarKey: photo === undefined ? profile?.avatarKey : null,

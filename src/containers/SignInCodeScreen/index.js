@@ -1,5 +1,6 @@
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 
 import { useCodeSignIn } from '../../auth/useCodeSignIn';
 import { Button } from '../../components/Button';
@@ -20,33 +21,15 @@ export function SignInCodeScreen({ email, onChangeAddress, onBack }) {
   const signIn = useCodeSignIn(email);
   const hasLargeText = useHasLargeText();
 
-  const footer = (
-    <>
-      {signIn.canRetry ? (
-        <Button label={t('common:retry')} onPress={signIn.retryVerification} />
-      ) : (
-        <Button
-          variant="outlined"
-          label={t('resend')}
-          isBusy={signIn.isResending}
-          isDisabled={signIn.isVerifying}
-          onPress={signIn.resendEmail}
-        />
-      )}
-      <Button
-        variant="text"
-        label={t('changeAddress')}
-        onPress={onChangeAddress}
-      />
-    </>
-  );
+  // The iOS number pad has no key that closes it, and it covers the buttons.
+  useEffect(() => {
+    if (signIn.isBlocked) {
+      Keyboard.dismiss();
+    }
+  }, [signIn.isBlocked]);
 
   return (
-    <Screen
-      tone="flow"
-      header={<NavigationHeader onBack={onBack} />}
-      footer={footer}
-    >
+    <Screen tone="flow" header={<NavigationHeader onBack={onBack} />}>
       <View>
         <FlowMessage
           illustration={!hasLargeText && 'mail'}
@@ -71,6 +54,27 @@ export function SignInCodeScreen({ email, onChangeAddress, onBack }) {
         isVerifying={signIn.isVerifying}
         errorMessage={signIn.errorMessage}
       />
+      <View style={styles.buttons}>
+        {signIn.canRetry ? (
+          <Button
+            label={t('common:retry')}
+            onPress={signIn.retryVerification}
+          />
+        ) : (
+          <Button
+            variant="outlined"
+            label={t('resend')}
+            isBusy={signIn.isResending}
+            isDisabled={signIn.isVerifying}
+            onPress={signIn.resendEmail}
+          />
+        )}
+        <Button
+          variant="text"
+          label={t('changeAddress')}
+          onPress={onChangeAddress}
+        />
+      </View>
     </Screen>
   );
 }

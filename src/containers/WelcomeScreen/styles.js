@@ -2,18 +2,17 @@ import { StyleSheet } from 'react-native';
 
 import { palettes, providerButtonColors, sizes, spacing } from '../../theme';
 
-const FADE_HEIGHT = 56;
+const FADE_HEIGHT = 48;
 
 export const styles = StyleSheet.create({
   titles: { paddingTop: spacing.md },
   wordmark: { fontSize: 80, lineHeight: 92 },
   tagline: { fontSize: 20, lineHeight: 26 },
   backdrop: {
-    alignSelf: 'center',
     bottom: 0,
     pointerEvents: 'none',
     position: 'absolute',
-    top: -FADE_HEIGHT / 2,
+    top: spacing.md - FADE_HEIGHT,
   },
   backdropFade: { height: FADE_HEIGHT },
   backdropFill: { backgroundColor: palettes.walk.background, flex: 1 },

@@ -10,7 +10,7 @@ export const account = {
     title: 'Sign out of this phone?',
     message:
       'Your teams and reminders are cleared from this phone. They come back when you sign in again.',
-    unsentTitle: "Signing out erases what hasn't been sent",
+    unsentTitle: 'Anything unsent will be erased',
     unsent: {
       prayers_one: '{{count}} prayer is still waiting to be sent.',
       prayers_other: '{{count}} prayers are still waiting to be sent.',

@@ -65,12 +65,7 @@ export const settings = {
     goerVisibility:
       'Anyone with your invite code sees your name, so a nickname is fine. Your senders, and any goer you pray for, also see your photo.',
     saved: 'Profile saved',
-    discard: {
-      title: 'Discard your changes?',
-      message: 'Your name and photo will stay as they were.',
-      confirm: 'Discard changes',
-      cancel: 'Keep editing',
-    },
+    discardMessage: 'Your name and photo will stay as they were.',
   },
   deleteAccount: {
     title: 'Delete account',

@@ -1,8 +1,9 @@
 export const signIn = {
   welcome: {
-    tagline: 'Know their story. Pray with them.',
+    // The no-break spaces make it wrap between the sentences.
+    tagline: 'Know their story. Pray\u00A0with\u00A0them.',
     inviteTitle: 'Your invite is waiting',
-    inviteMessage: "Continue below, and we'll take you straight to it.",
+    inviteMessage: 'Continue below to open it.',
     continueWith: {
       email: 'Continue with email',
       apple: 'Continue with Apple',
