@@ -1,0 +1,158 @@
+import { expect } from '@playwright/test';
+
+import {
+  getCodeField,
+  openSettings,
+  pressButton,
+  submitEmailAddress,
+} from './support/accounts';
+import { restartApp } from './support/app';
+import { getButton, getField } from './support/authoring';
+import { test } from './support/fixtures';
+import { MEDIA_PATHS } from './support/sampleContent';
+
+async function requestEmail(page, backend, email) {
+  await pressButton(page, 'Continue with email');
+  await submitEmailAddress(page, email);
+  await expect(getCodeField(page)).toBeFocused();
+  return backend.readSignInEmail(email);
+}
+
+test('the emailed number signs in after the app was closed', async ({
+  backend,
+  openApp,
+}) => {
+  const page = await openApp();
+  const email = backend.createEmailAddress();
+  const { code } = await requestEmail(page, backend, email);
+  await restartApp(page);
+
+  await getCodeField(page).pressSequentially(code);
+
+  await expect(getButton(page, 'I have an invite')).toBeVisible();
+});
+
+test('the emailed link signs in from a cold start', async ({
+  backend,
+  openApp,
+}) => {
+  const email = backend.createEmailAddress();
+  await backend.sendRequest('POST /auth/email', { data: { email } });
+  const { link } = await backend.readSignInEmail(email);
+
+  const page = await openApp({ link });
+
+  await expect(getButton(page, 'I have an invite')).toBeVisible();
+});
+
+for (const provider of ['Apple', 'Google']) {
+  test(`signs in with ${provider}`, async ({ openApp }) => {
+    const page = await openApp();
+
+    await pressButton(page, `Continue with ${provider}`);
+
+    await expect(getButton(page, 'I have an invite')).toBeVisible();
+  });
+}
+
+test('a new user with an invite link joins in four taps', async ({
+  backend,
+  openApp,
+}) => {
+  const team = await backend.createTeam();
+  const email = backend.createEmailAddress();
+  const page = await openApp({ link: team.invite.url });
+
+  await pressButton(page, 'Continue with email');
+  await expect(getField(page, 'Email address')).toBeFocused();
+  await page.keyboard.insertText(email);
+  await pressButton(page, 'Continue');
+  await expect(getCodeField(page)).toBeFocused();
+  await page.keyboard.insertText((await backend.readSignInEmail(email)).code);
+  await getField(page, 'Your name').click();
+  await page.keyboard.insertText('Ruth');
+  await pressButton(page, 'Join');
+
+  await expect(page.getByText("You're on the team")).toBeVisible();
+});
+
+test("a sender's new avatar reaches the goer", async ({ backend, openApp }) => {
+  const team = await backend.createTeam();
+  const sender = await backend.createSender(team);
+  const page = await openApp({ account: sender });
+  await openSettings(page);
+  await pressButton(page, 'Edit profile');
+
+  page.once('filechooser', (chooser) => chooser.setFiles(MEDIA_PATHS.photo));
+  await pressButton(page, 'Add a photo');
+  await expect(getButton(page, 'Remove photo')).toBeVisible();
+  await pressButton(page, 'Save');
+
+  await expect(page.getByText('Profile saved')).toBeVisible();
+  expect(
+    await backend.sendRequest(`GET /memberships/${sender.membershipId}`, {
+      account: team.goer,
+    }),
+  ).toMatchObject({ avatarKey: expect.any(String) });
+});
+
+test('Sign out other devices returns only the other phone to Welcome', async ({
+  backend,
+  openApp,
+}) => {
+  const account = await backend.createAccount();
+  const otherPage = await openApp({
+    account: await backend.createSession(account.email),
+  });
+  const page = await openApp({ account });
+  await pressButton(page, 'Account');
+
+  await pressButton(page, 'Sign out other devices');
+  await pressButton(page, 'Sign them out');
+
+  await expect(getButton(otherPage, 'Continue with email')).toBeVisible();
+  await expect(getButton(page, 'Edit profile')).toBeVisible();
+});
+
+test("deleting a goer's account closes the team for its sender", async ({
+  backend,
+  openApp,
+}) => {
+  const team = await backend.createTeam();
+  const senderPage = await openApp({
+    account: await backend.createSender(team),
+  });
+  const goerPage = await openApp({ account: team.goer });
+  await openSettings(goerPage);
+
+  await pressButton(goerPage, 'Delete account');
+  await pressButton(goerPage, 'Delete my account');
+  await pressButton(goerPage, 'Delete for good');
+
+  await expect(goerPage.getByText('Your account is deleted')).toBeVisible();
+  await expect(senderPage.getByText('This team has closed')).toBeVisible();
+});
+
+test('a second account on one phone has nothing of the first', async ({
+  backend,
+  openApp,
+}) => {
+  const firstTeam = await backend.createTeam({ name: 'Highland Clinic' });
+  const secondTeam = await backend.createTeam({ name: 'Harbor School' });
+  const { email } = await backend.createSender(secondTeam);
+  const page = await openApp({
+    account: await backend.createSender(firstTeam),
+  });
+  await openSettings(page);
+  await pressButton(page, 'Sign out');
+  await pressButton(page, 'Sign me out');
+
+  const { code } = await requestEmail(page, backend, email);
+  await getCodeField(page).fill(code);
+
+  await expect(page.getByText(secondTeam.name)).toBeVisible();
+  await expect(page.getByText(firstTeam.name)).toHaveCount(0);
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain(
+    firstTeam.name,
+  );
+});
