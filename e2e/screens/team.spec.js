@@ -12,8 +12,7 @@ const LONG_TEAM_NAME =
 const LONG_SENDER_NAME = 'Margarethe Wolfeschlegelsteinhausen-Ōta';
 const LONG_TITLE =
   'What happened when the rains came three weeks before harvest';
-const LONG_NOTE =
-  'Thinking of you all 🙏 우리는 당신을 위해 기도합니다. '.repeat(12);
+const LONG_NOTE = 'Thinking of you all 🙏 Мы молимся за вас. '.repeat(12);
 
 const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
@@ -107,7 +106,7 @@ test('an active team', async ({ backend, openApp }) => {
   await captureWhenVisible(page, 'The roof is on', 'Story filter');
 
   await page.getByRole('radio', { name: 'The roof is on' }).click();
-  await captureWhenVisible(page, 'for this story yet', 'Prayers, empty filter');
+  await captureWhenVisible(page, 'yet for this story', 'Prayers, empty filter');
 });
 
 test('the longest text', async ({ backend, openApp }) => {

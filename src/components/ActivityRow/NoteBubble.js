@@ -1,4 +1,4 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -24,7 +24,7 @@ export function NoteBubble({ item, isIndented, onOpenMenu }) {
         onPress={() => onOpenMenu(item)}
         style={styles.noteMenuButton}
       >
-        <Ellipsis color={colors.textMuted} size={sizes.icon} />
+        <EllipsisVertical color={colors.textMuted} size={sizes.icon} />
       </PressableArea>
     </View>
   );

@@ -46,11 +46,11 @@ export function ActivityRow({ item, timeLabel, onOpenSender, onOpenNoteMenu }) {
           />
         )}
         <View style={styles.texts}>
-          <View style={!hasLargeText && styles.titleRow}>
+          <View style={styles.titleRow}>
             <Text preset="bodyStrong" style={styles.title}>
               {isSenderShown ? senderName : storyTitle}
             </Text>
-            <Text preset="caption" color="textMuted" style={styles.time}>
+            <Text preset="caption" color="textMuted">
               {timeLabel}
             </Text>
           </View>

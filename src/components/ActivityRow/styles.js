@@ -16,10 +16,10 @@ export const useStyles = createStylesHook((colors) => ({
     alignItems: 'baseline',
     columnGap: spacing.sm,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     justifyContent: 'space-between',
   },
-  title: { flexShrink: 1 },
-  time: { flexShrink: 0 },
+  title: { maxWidth: '100%' },
   noteRow: {
     alignItems: 'flex-start',
     flexDirection: 'row',

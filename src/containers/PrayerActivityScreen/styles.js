@@ -9,6 +9,7 @@ export const styles = StyleSheet.create({
     alignItems: 'center',
     flexDirection: 'row',
     gap: spacing.sm,
+    paddingBottom: spacing.xs,
     paddingHorizontal: spacing.lg,
   },
   moreStories: { paddingEnd: spacing.lg },

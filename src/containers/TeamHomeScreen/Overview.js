@@ -7,6 +7,7 @@ import { getErrorMessage } from '../../api/errors';
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
+import { selectRefreshError } from '../../selectors/cache';
 import { selectIsOnline } from '../../selectors/device';
 import { selectAreOwnStoriesLoaded } from '../../selectors/ownStories';
 import { StaleDataBanner } from '../StaleDataBanner';
@@ -20,6 +21,7 @@ export function Overview({ summaryQuery, activityQuery, ...guideActions }) {
   const dispatch = useDispatch();
   const isOnline = useSelector(selectIsOnline);
   const areStoriesLoaded = useSelector(selectAreOwnStoriesLoaded);
+  const refreshError = useSelector(selectRefreshError);
   const summary = summaryQuery.data;
   const error = [summaryQuery, activityQuery].find(
     (query) => query.isError,
@@ -49,13 +51,13 @@ export function Overview({ summaryQuery, activityQuery, ...guideActions }) {
       </Card>
     );
   }
-  if (error) {
+  if (error || refreshError) {
     return (
       <Card>
         <Banner
           variant="error"
           title={t('errorTitle')}
-          message={getErrorMessage(error)}
+          message={getErrorMessage(error ?? refreshError)}
           actionLabel={t('common:retry')}
           onAction={() => dispatch(refreshAllData())}
         />

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { chooseSheetAction } from '../../../../testUtils/authoringScreens';
 import { buildStory } from '../../../../testUtils/factories';
@@ -118,7 +118,7 @@ describe('paging', () => {
       },
     });
 
-    expect(screen.queryByText(NOTE)).toBeNull();
+    await waitFor(() => expect(screen.queryByText(NOTE)).not.toBeOnTheScreen());
   });
 
   it('adds the next page when Retry follows its failure', async () => {

@@ -14,7 +14,7 @@ export const activity = {
 
   staleDataBanner: {
     offlineTitle: 'No connection',
-    offlineMessage: "New prayers will arrive once you're back online.",
+    offlineMessage: 'New prayers arrive when you reconnect.',
     errorTitle: 'There may be newer prayers',
   },
 
@@ -26,7 +26,7 @@ export const activity = {
     findStory: 'Filter by story',
     empty: {
       title: 'No prayers yet',
-      filteredTitle: 'No prayers for this story yet',
+      filteredTitle: 'No prayers yet for this story',
       filtered: {
         message: 'They will appear here as senders come to it.',
         action: 'Show all prayers',
