@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { getCodeField, pressButton } from './support/accounts';
+import { getCodeField, openSettings, pressButton } from './support/accounts';
 import { restartApp } from './support/app';
 import { test } from './support/fixtures';
 import {
@@ -108,7 +108,7 @@ test.describe('a removed sender', () => {
     backend,
   }) => {
     await blockLiveUpdates(page);
-    await page.getByRole('tab', { name: 'Settings' }).click();
+    await openSettings(page);
     await page.getByRole('button', { name: /Leave/ }).click();
     await removeSender(backend, team, sender);
     await pressButton(page, 'Leave team');

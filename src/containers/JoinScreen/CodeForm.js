@@ -40,7 +40,7 @@ export function CodeForm({ entry, invitation, header, onScan }) {
   );
 
   return (
-    <Screen tone="flow" header={header} footer={footer}>
+    <Screen tone="flow" header={header} footer={footer} isFooterAlwaysPinned>
       <Text color="textMuted" align="center">
         {t(isIncomplete ? 'instruction' : 'enteredCode')}
       </Text>

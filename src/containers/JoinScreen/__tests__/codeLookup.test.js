@@ -98,7 +98,7 @@ describe('a refused code', () => {
     await enterRefusedCode('K7MO4XR5');
 
     expect(getCodeField()).toHaveDisplayValue('K7MO4XR5');
-    expect(screen.getByText(/^Check the O, 5\./)).toBeOnTheScreen();
+    expect(screen.getByText(/^Check the O, 5 against/)).toBeOnTheScreen();
   });
 
   it('costs no second attempt when it is typed again', async () => {
@@ -161,7 +161,7 @@ it('opens the preview when Retry follows a server error', async () => {
   const { api } = await launchWithLookupHandler(() =>
     buildErrorResponse(503, 'service_unavailable'),
   );
-  await screen.findByText("We couldn't check your code");
+  await screen.findByText("We couldn't check it");
   api.setHandler('previewInviteCode', () => buildPreview());
 
   await pressControl('Retry');

@@ -24,13 +24,13 @@ const joinScreen = {
     'Your goer is the person you pray for. Ask them for their invite card or link.',
   checking: 'Checking your code…',
   lookalikes_one:
-    'Check the {{characters}}. Codes never use it, so look for one like it.',
+    'Check the {{characters}} against your invite. Codes never use it.',
   lookalikes_other:
-    'Check the {{characters}}. Codes never use these, so look for ones like them.',
+    'Check the {{characters}} against your invite. Codes never use them.',
   checkAgain: 'Check this code again',
   clearCode: 'Start again',
   failureTitles: {
-    failed: "We couldn't check your code",
+    failed: "We couldn't check it",
     offline: 'Joining needs a connection',
     rateLimited: 'Too many tries',
   },
