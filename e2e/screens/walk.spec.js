@@ -37,10 +37,12 @@ test('Covers and a starter story', async ({ backend, openApp }) => {
   await backend.createStretch(sender, team);
   await backend.postUpdate(otherTeam, { scene: 'desert' });
   const page = await openApp({ account: sender });
-  await page.evaluate(() =>
-    window.services.notifications.setPermission('granted'),
-  );
-  await restartApp(page);
+  await page.evaluate(() => {
+    const { appState, notifications } = window.services;
+    appState.setForeground(false);
+    notifications.setPermission('granted');
+    appState.setForeground(true);
+  });
   await captureWhenVisible(page, 'New update', 'Covers');
 
   await getTeamCover(page, team).click();
