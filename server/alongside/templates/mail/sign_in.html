@@ -18,17 +18,17 @@
 </head>
 <body class="background" style="margin: 0; padding: 24px 12px; background: #F2F5F7;">
   <main>
-  <table role="presentation" align="center" cellpadding="0" cellspacing="0" style="width: 100%; max-width: 520px; margin: 0 auto; font-family: 'Source Sans 3', -apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif; font-size: 19px; line-height: 1.45; text-align: center;">
+  <table role="presentation" align="center" cellpadding="0" cellspacing="0" style="width: 100%; max-width: 520px; margin: 0 auto; table-layout: fixed; overflow-wrap: break-word; font-family: 'Source Sans 3', -apple-system, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif; font-size: 19px; line-height: 1.45; text-align: center;">
     <tr>
-      <td style="padding: 22px; border-bottom: 4px solid #F6B04B; border-radius: 18px 18px 0 0; background: #0B5A73; color: #FFFFFF; font-weight: 700; letter-spacing: 4px; text-transform: uppercase;">Alongside</td>
+      <td style="padding: 22px 16px; border-bottom: 4px solid #F6B04B; border-radius: 18px 18px 0 0; background: #0B5A73; color: #FFFFFF; font-weight: 700; letter-spacing: 4px; text-transform: uppercase;">Alongside</td>
     </tr>
     <tr>
-      <td class="surface" style="padding: 32px 24px; border-radius: 0 0 18px 18px; background: #FFFFFF; color: #1C2B33;">
+      <td class="surface" style="padding: 32px 16px; border-radius: 0 0 18px 18px; background: #FFFFFF; color: #1C2B33;">
         <h1 style="margin: 0; font-size: 28px; font-weight: 400;">Your sign-in number</h1>
-        <p class="code" style="margin: 20px 0; padding: 14px 0 14px 8px; border-radius: 14px; background: #D9EEF1; color: #1C2B33; font-size: 46px; font-weight: 700; letter-spacing: 8px;">{{ code }}</p>
+        <p class="code" style="margin: 20px 0; padding: 14px 0 14px 6px; border-radius: 14px; background: #D9EEF1; color: #1C2B33; font-size: 36px; font-weight: 700; letter-spacing: 6px;">{{ code }}</p>
         <p style="margin: 0 0 32px;">Type it into the Alongside app on your phone.</p>
         <p style="margin: 0 0 12px;">Reading this on that phone?</p>
-        <a href="{{ link_url }}" style="display: inline-block; padding: 16px 32px; border-radius: 32px; background: #F6B04B; color: #1C2B33; font-size: 17px; font-weight: 700; letter-spacing: 1px; text-decoration: none; text-transform: uppercase;">Tap to sign in</a>
+        <a href="{{ link_url }}" style="display: inline-block; padding: 16px 32px; border-radius: 32px; background: #F6B04B; color: #1C2B33; font-size: 17px; font-weight: 700; letter-spacing: 1px; text-decoration: none; text-transform: uppercase;">Tap to sign&nbsp;in</a>
         <p class="muted" style="margin: 32px 0 0; color: #56666F; font-size: 17px;">The number and the button work once, for {{ lifetime_minutes }}&nbsp;minutes. Keep them to yourself: we will never ask you for them.</p>
       </td>
     </tr>
