@@ -28,7 +28,11 @@ MIDDLEWARE = (
 
 
 def create_app(settings: Settings, gateways: Gateways) -> FastAPI:
-    engine = create_database_engine(settings.database_url, pool_size=settings.database_pool_size)
+    engine = create_database_engine(
+        settings.database_url,
+        statement_timeout_seconds=settings.database_timeout_seconds,
+        pool_size=settings.database_pool_size,
+    )
     live_update_dispatcher = LiveUpdateDispatcher()
 
     @asynccontextmanager

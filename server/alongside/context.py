@@ -5,13 +5,18 @@ from contextlib import asynccontextmanager
 import structlog
 from kombu.exceptions import OperationalError as BrokerError
 from redis import RedisError
+from sqlalchemy import NullPool
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker
 
 from alongside.commit_effects import get_commit_effects
+from alongside.database import create_database_engine
 from alongside.gateways.factory import Gateways
 from alongside.settings import Settings
 
 logger = structlog.get_logger()
+
+# Purging a large team takes longer than any statement of a request.
+TASK_STATEMENT_TIMEOUT_SECONDS = 300
 
 
 class AppContext:
@@ -28,8 +33,13 @@ class AppContext:
     @asynccontextmanager
     async def open_session(self) -> AsyncIterator[AsyncSession]:
         """Yield a session that commits on exit. The caller sends its commit effects."""
-        async with self._transaction_semaphore, self._session_factory.begin() as session:
-            yield session
+        async with asyncio.timeout(self.settings.database_timeout_seconds):
+            await self._transaction_semaphore.acquire()
+        try:
+            async with self._session_factory.begin() as session:
+                yield session
+        finally:
+            self._transaction_semaphore.release()
 
     @asynccontextmanager
     async def open_transaction(self) -> AsyncIterator[AsyncSession]:
@@ -47,3 +57,17 @@ class AppContext:
             await self.gateways.job_queue.submit_jobs(effects.job_ids)
         except (RedisError, BrokerError) as error:
             logger.warning("commit_effects_not_sent", error_type=type(error).__name__)
+
+
+@asynccontextmanager
+async def open_task_context(settings: Settings, gateways: Gateways) -> AsyncIterator[AppContext]:
+    """Yield the context of one worker task or command. No connection outlives its event loop."""
+    engine = create_database_engine(
+        settings.database_url,
+        statement_timeout_seconds=TASK_STATEMENT_TIMEOUT_SECONDS,
+        poolclass=NullPool,
+    )
+    try:
+        yield AppContext(settings, gateways, engine)
+    finally:
+        await gateways.live_update_bus.close_connections()

@@ -4,7 +4,7 @@ import structlog
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
-from sqlalchemy.exc import DBAPIError
+from sqlalchemy.exc import DBAPIError, OperationalError
 from starlette.exceptions import HTTPException
 
 from alongside.errors import ApplicationError, ErrorCode
@@ -25,6 +25,11 @@ def build_error_response(
     body = ErrorResponse(code=code, detail=detail, retry_after_seconds=retry_after_seconds)
     headers = {"Retry-After": str(retry_after_seconds)} if retry_after_seconds else None
     return JSONResponse(body.model_dump(by_alias=True, exclude_none=True), status, headers)
+
+
+def is_transient_error(error: DBAPIError) -> bool:
+    """OperationalError includes a server that is starting or full, and a deadlock."""
+    return error.connection_invalidated or isinstance(error, OperationalError)
 
 
 def add_error_handlers(app: FastAPI) -> None:
@@ -54,7 +59,7 @@ def add_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(OSError)
     @app.exception_handler(DBAPIError)
     async def handle_storage_error(request: Request, error: Exception) -> JSONResponse:
-        if isinstance(error, DBAPIError) and not error.connection_invalidated:
+        if isinstance(error, DBAPIError) and not is_transient_error(error):
             raise error
         logger.error("storage_unavailable", exc_info=error)
         detail = f"database or disk access raised {type(error).__name__}"

@@ -16,6 +16,8 @@ class Settings(BaseSettings):
 
     database_url: str
     database_pool_size: int = Field(default=10, ge=1)
+    # Limits each statement of a request, and its wait for a connection. The app waits 15 seconds.
+    database_timeout_seconds: float = Field(default=10, gt=0)
     redis_url: str
     # Separates deployments that share a Redis server; pub/sub ignores the database index.
     redis_key_prefix: str = "alongside"

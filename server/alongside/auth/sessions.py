@@ -62,6 +62,12 @@ async def authenticate_token(
     return AuthenticatedUser(id=row.user_id, session_id=session_id)
 
 
+async def verify_session(context: AppContext, token: str) -> AuthenticatedUser:
+    """Authenticate `token` in a transaction of its own."""
+    async with context.open_session() as session:
+        return await authenticate_token(session, context.settings, token)
+
+
 async def revoke_sessions(
     session: AsyncSession, user_id: UUID, *conditions: ColumnElement[bool]
 ) -> None:

@@ -30,12 +30,17 @@ class DatabasePushGateway:
     async def deliver(
         self, session: AsyncSession, user_ids: Sequence[UUID], payload: PushPayload
     ) -> None:
-        messages = select(
-            PushToken.session_id,
-            literal(payload.kind.value),
-            literal(payload.team_id, Uuid),
-            literal(payload.story_id, Uuid),
-        ).where(PushToken.user_id.in_(user_ids))
+        messages = (
+            select(
+                PushToken.session_id,
+                literal(payload.kind.value),
+                literal(payload.team_id, Uuid),
+                literal(payload.story_id, Uuid),
+            )
+            .where(PushToken.user_id.in_(user_ids))
+            # Skips a token that a concurrent sign-out deletes, instead of failing for everyone.
+            .with_for_update(read=True, key_share=True)
+        )
         await session.execute(
             insert(PushMessage).from_select(["session_id", "kind", "team_id", "story_id"], messages)
         )

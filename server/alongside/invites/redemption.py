@@ -10,9 +10,10 @@ from alongside.errors import ErrorCode, InvalidInputError
 from alongside.invites.codes import IS_LIVE_CODE
 from alongside.invites.lookup import CodeNotActiveError, require_active_invitation
 from alongside.invites.schemas import InviteRedemption, RedemptionResult
-from alongside.memberships.service import add_sender, lock_user, queue_membership_updates
+from alongside.memberships.service import add_sender, queue_membership_updates
 from alongside.models.team import InviteCode, MembershipStatus
 from alongside.models.user import User
+from alongside.row_locks import lock_user
 from alongside.teams.queries import list_user_teams
 
 # Checks and increments in one statement, so that concurrent joins cannot exceed `max_uses`.

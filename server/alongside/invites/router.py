@@ -2,9 +2,9 @@ from contextlib import suppress
 
 from fastapi import APIRouter
 
+from alongside.auth.dependencies import DetachedUser
 from alongside.dependencies import Context, DbSession
 from alongside.invites import service
-from alongside.invites.dependencies import DetachedUser
 from alongside.invites.lookup import require_active_invitation
 from alongside.invites.preview_tokens import create_preview_token, read_preview_time
 from alongside.invites.redemption import PreviewTokenReusedError, redeem_code

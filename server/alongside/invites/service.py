@@ -15,6 +15,7 @@ from alongside.invites.schemas import Invite, InviteUpdate
 from alongside.memberships.access import TeamAccess
 from alongside.models.story import Story, StoryStatus
 from alongside.models.team import DEFAULT_INVITE_MAX_USES, InviteCode, Team
+from alongside.row_locks import lock_team
 from alongside.settings import Settings
 
 HAS_PUBLISHED_STORY = (
@@ -78,7 +79,7 @@ async def regenerate_invite_code(session: AsyncSession, goer: TeamAccess) -> Non
 
 async def lock_invite(session: AsyncSession, team_id: UUID) -> tuple[Team, InviteCode]:
     """Serialize changes on the team's row, since regenerating replaces the code's row."""
-    team = await session.get_one(Team, team_id, with_for_update={"key_share": True})
+    team = await lock_team(session, team_id)
     invite_codes = await session.scalars(
         select(InviteCode).where(InviteCode.team_id == team_id, IS_LIVE_CODE)
     )

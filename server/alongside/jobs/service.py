@@ -6,6 +6,7 @@ from sqlalchemy import select
 
 from alongside.clock import get_current_time
 from alongside.context import AppContext
+from alongside.failure_isolation import isolate_failure
 from alongside.jobs.handlers import CLEANUP_STEPS, JOB_HANDLERS
 from alongside.models.job import Job
 
@@ -57,4 +58,5 @@ async def submit_due_jobs(context: AppContext) -> None:
 
 async def run_cleanup(context: AppContext) -> None:
     for run_step in CLEANUP_STEPS:
-        await run_step(context)
+        with isolate_failure("cleanup_step_failed", step=run_step.__name__):
+            await run_step(context)

@@ -4,10 +4,8 @@ from uuid import UUID
 
 from celery import Celery
 from celery.schedules import crontab
-from sqlalchemy import NullPool
 
-from alongside.context import AppContext
-from alongside.database import create_database_engine
+from alongside.context import AppContext, open_task_context
 from alongside.gateways.factory import Gateways
 from alongside.gateways.job_queue import RUN_JOB_TASK_NAME, create_celery_app
 from alongside.jobs import service
@@ -24,18 +22,16 @@ def create_worker_app(
         task_acks_late=True,
         task_reject_on_worker_lost=True,
         worker_prefetch_multiplier=1,
+        # slowapi and kombu retain a few kB from the gateways of each task.
+        worker_max_tasks_per_child=1000,
         # None reconnects indefinitely, so the worker outlasts a Redis outage.
         broker_connection_max_retries=None,
     )
 
     async def call_with_context(operation: Callable[[AppContext], Awaitable[None]]) -> None:
         # Async connections belong to one event loop, and each task runs in a new one.
-        engine = create_database_engine(settings.database_url, poolclass=NullPool)
-        gateways = create_gateways(settings)
-        try:
-            await operation(AppContext(settings, gateways, engine))
-        finally:
-            await gateways.live_update_bus.close_connections()
+        async with open_task_context(settings, create_gateways(settings)) as context:
+            await operation(context)
 
     @celery_app.task(name=RUN_JOB_TASK_NAME, shared=False)
     def run_job(job_id: str) -> None:

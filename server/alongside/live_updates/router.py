@@ -6,7 +6,7 @@ from fastapi import APIRouter, Depends, WebSocket, WebSocketDisconnect, status
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy.exc import DBAPIError
 
-from alongside.auth.sessions import AuthenticatedUser, authenticate_token
+from alongside.auth.sessions import verify_session
 from alongside.context import AppContext
 from alongside.dependencies import Context
 from alongside.errors import UnauthorizedError
@@ -34,7 +34,7 @@ async def stream_live_updates(
             user = await verify_session(context, token)
         except UnauthorizedError:
             # A close code reaches the client only after the handshake is accepted.
-            await websocket.accept()
+            await accept_handshake(websocket)
             await websocket.close(INVALID_SESSION_CLOSE_CODE)
             return
 
@@ -42,13 +42,16 @@ async def stream_live_updates(
         with dispatcher.open_queue(user.id) as queue:
             # Detects a revocation that was published before the queue existed.
             queue.add_topic(Topic.SESSIONS)
-            await websocket.accept()
+            await accept_handshake(websocket)
             await forward_topics(websocket, queue, context, token)
 
 
-async def verify_session(context: AppContext, token: str) -> AuthenticatedUser:
-    async with context.open_session() as session:
-        return await authenticate_token(session, context.settings, token)
+async def accept_handshake(websocket: WebSocket) -> None:
+    try:
+        await websocket.accept()
+    # The client has disconnected. Starlette converts this error only after the handshake.
+    except OSError as error:
+        raise WebSocketDisconnect(status.WS_1006_ABNORMAL_CLOSURE) from error
 
 
 async def forward_topics(

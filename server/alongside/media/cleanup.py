@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from alongside.clock import get_current_time
 from alongside.context import AppContext
+from alongside.failure_isolation import isolate_failure
 from alongside.media.storage import delete_variants, list_stored_keys
 from alongside.models.media import Media
 from alongside.models.story import Story
@@ -23,7 +24,8 @@ async def delete_unused_media(context: AppContext) -> None:
     async with context.open_session() as session:
         deleted_keys = await delete_unreferenced_rows(session)
     for key in deleted_keys | await list_orphaned_keys(context):
-        await asyncio.to_thread(delete_variants, context.settings, key)
+        with isolate_failure("media_deletion_failed", media_key=str(key)):
+            await asyncio.to_thread(delete_variants, context.settings, key)
 
 
 async def delete_unreferenced_rows(session: AsyncSession) -> set[UUID]:

@@ -4,8 +4,7 @@ import aiofiles.os
 from fastapi import APIRouter, Request
 from fastapi.responses import FileResponse
 
-from alongside.auth.dependencies import BearerCredentials, CurrentUser
-from alongside.auth.sessions import authenticate_token
+from alongside.auth.dependencies import CurrentUser, DetachedUser
 from alongside.dependencies import Context, DbSession
 from alongside.errors import ErrorCode, NotFoundError
 from alongside.media.access import require_readable_media
@@ -36,14 +35,11 @@ MEDIA_RESPONSE = {
 }
 
 
-# An `UploadFile` parameter would read the body before authentication, and `CurrentUser` would hold
-# a database connection throughout the upload.
+# An `UploadFile` parameter would read the body before authentication.
 @router.post("/media", openapi_extra={"requestBody": UPLOAD_REQUEST_BODY})
 async def upload_media(
-    purpose: MediaPurpose, request: Request, bearer: BearerCredentials, context: Context
+    purpose: MediaPurpose, request: Request, user: DetachedUser, context: Context
 ) -> UploadedMedia:
-    async with context.open_session() as session:
-        user = await authenticate_token(session, context.settings, bearer.credentials)
     media = await store_upload(context, user.id, purpose, stream_file_field(request))
     return UploadedMedia.model_validate(media)
 

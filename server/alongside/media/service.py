@@ -13,7 +13,7 @@ from alongside.media.conversion import ConversionResult, convert_upload
 from alongside.media.storage import delete_variants, get_variant_directory
 from alongside.models.media import Media, MediaPurpose
 from alongside.models.team import Team
-from alongside.models.user import User
+from alongside.row_locks import lock_user
 from alongside.settings import Settings
 
 # Replaced avatars count until the cleanup deletes them.
@@ -35,7 +35,7 @@ async def store_upload(
         media.byte_count = result.byte_count
         async with context.open_session() as session:
             # Serializes one user's uploads, so that concurrent ones cannot exceed a limit.
-            await session.get(User, user_id, with_for_update={"key_share": True})
+            await lock_user(session, user_id)
             await require_upload_allowed(session, settings, media)
             session.add(media)
     except BaseException:

@@ -1,7 +1,7 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import and_, or_, select
+from sqlalchemy import Select, and_, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from alongside.errors import ErrorCode, ForbiddenError, NotFoundError
@@ -25,6 +25,10 @@ class TeamAccess:
     user_id: UUID
     role: Role
     goer_user_id: UUID
+
+
+def select_readable_team_ids(user_id: UUID) -> Select[UUID]:
+    return select(Team.id).join(Membership).where(Membership.user_id == user_id, GRANTS_TEAM_ACCESS)
 
 
 async def require_team_access(

@@ -9,12 +9,12 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from alongside.commit_effects import queue_job, queue_live_update
-from alongside.errors import ErrorCode, ForbiddenError, UnauthorizedError
+from alongside.errors import ErrorCode, ForbiddenError
 from alongside.gateways.live_update_bus import Topic
 from alongside.memberships.access import CURRENT_STATUSES
 from alongside.models.job import JobKind
-from alongside.models.team import Membership, MembershipStatus, Role, Team
-from alongside.models.user import User
+from alongside.models.team import Membership, MembershipStatus, Role
+from alongside.row_locks import lock_team
 from alongside.stretches.service import end_active_stretches
 
 
@@ -38,14 +38,6 @@ ADD_SENDER_STATEMENT = INSERT_MEMBERSHIP.on_conflict_do_update(
     },
     where=Membership.status == MembershipStatus.LEFT,
 ).returning(Membership.id)
-
-
-async def lock_user(session: AsyncSession, user_id: UUID) -> User:
-    """Serialize the creation of a user's memberships with itself and with account deletion."""
-    user = await session.get(User, user_id, with_for_update={"key_share": True})
-    if user is None or user.deletion_requested_at is not None:
-        raise UnauthorizedError(ErrorCode.INVALID_SESSION, f"user_id={user_id} is deleted")
-    return user
 
 
 async def add_sender(
@@ -89,7 +81,7 @@ async def apply_transition(
 ) -> Sequence[Membership]:
     """Return the memberships that changed. Ids outside `team_id` are ignored."""
     # The lock serializes overlapping selections, which could otherwise deadlock.
-    team = await session.get_one(Team, team_id, with_for_update={"key_share": True})
+    team = await lock_team(session, team_id)
     result = await session.scalars(
         update(Membership)
         .where(

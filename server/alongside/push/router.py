@@ -7,6 +7,7 @@ from alongside.dependencies import Context, DbSession
 from alongside.models.push import PushToken
 from alongside.push import service
 from alongside.push.schemas import PushAcknowledgement, PushMessage, PushTokenRegistration
+from alongside.row_locks import lock_user_session
 
 router = APIRouter(prefix="/push", tags=["push"])
 
@@ -15,6 +16,7 @@ router = APIRouter(prefix="/push", tags=["push"])
 async def register_push_token(
     registration: PushTokenRegistration, user: CurrentUser, session: DbSession, context: Context
 ) -> None:
+    await lock_user_session(session, user.session_id)
     token = PushToken(session_id=user.session_id, user_id=user.id, **registration.model_dump())
     await context.gateways.push.register(session, token)
 

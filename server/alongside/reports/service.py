@@ -1,6 +1,5 @@
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -8,12 +7,12 @@ from alongside.commit_effects import queue_job
 from alongside.context import AppContext
 from alongside.errors import ErrorCode, NotFoundError
 from alongside.mail_messages import build_mail_message
-from alongside.memberships.access import GRANTS_TEAM_ACCESS
+from alongside.memberships.access import select_readable_team_ids
 from alongside.models.job import JobKind
 from alongside.models.prayer_event import PrayerEvent
 from alongside.models.report import Report
 from alongside.models.story import Story, StoryStatus
-from alongside.models.team import Membership, Role, Team
+from alongside.models.team import Membership, Role
 from alongside.reports.schemas import ReportCreate
 from alongside.templating import render_template
 
@@ -33,9 +32,7 @@ async def create_report(session: AsyncSession, user_id: UUID, target: ReportCrea
 
 async def get_target_team_id(session: AsyncSession, user_id: UUID, target: ReportCreate) -> UUID:
     """Raise NotFoundError unless the user may read the reported story or note."""
-    query = (
-        select(Team.id).join(Membership).where(Membership.user_id == user_id, GRANTS_TEAM_ACCESS)
-    )
+    query = select_readable_team_ids(user_id)
     if target.story_id is not None:
         query = query.join(Story).where(
             Story.id == target.story_id, Story.status == StoryStatus.PUBLISHED

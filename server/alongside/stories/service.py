@@ -10,7 +10,8 @@ from alongside.gateways.live_update_bus import Topic
 from alongside.memberships.access import TeamAccess, require_team_access
 from alongside.models.job import JobKind
 from alongside.models.story import Story, StoryKind, StoryStatus
-from alongside.models.team import Membership, MembershipStatus, Role, Team
+from alongside.models.team import Membership, MembershipStatus, Role
+from alongside.row_locks import lock_team
 from alongside.stories import starter_set
 from alongside.stories.content import erase_story_content, set_story_media, set_story_text
 from alongside.stories.schemas import StoryCreate, StoryUpdate
@@ -55,7 +56,7 @@ async def delete_story(session: AsyncSession, goer: TeamAccess, story_id: UUID) 
     if story.kind == StoryKind.STARTER:
         await starter_set.require_starter_count_above_minimum(session, goer.team_id)
     if story.status == StoryStatus.PUBLISHED:
-        await signal_story_change(session, goer.team_id)
+        await queue_story_live_update(session, goer.team_id)
     queue_live_update(session, Topic.ACTIVITY, [goer.user_id])
     story.status = StoryStatus.DELETED
     erase_story_content(story)
@@ -66,7 +67,7 @@ async def reorder_starter_stories(
 ) -> None:
     await lock_team(session, team_id)
     await starter_set.set_starter_order(session, team_id, story_ids)
-    await signal_story_change(session, team_id)
+    await queue_story_live_update(session, team_id)
 
 
 async def save_story(
@@ -77,7 +78,7 @@ async def save_story(
     set_story_text(story, content)
     await set_story_media(session, goer.user_id, story, content)
     if StoryStatus.PUBLISHED in (story.status, content.status):
-        await signal_story_change(session, goer.team_id)
+        await queue_story_live_update(session, goer.team_id)
 
     story.status = content.status
     # `published_at` is never cleared, so publishing a story again sends no second notification.
@@ -88,12 +89,7 @@ async def save_story(
     session.add(story)
 
 
-async def lock_team(session: AsyncSession, team_id: UUID) -> None:
-    """Serialize the team's story writes. FOR NO KEY UPDATE does not block new prayer events."""
-    await session.get_one(Team, team_id, with_for_update={"key_share": True})
-
-
-async def signal_story_change(session: AsyncSession, team_id: UUID) -> None:
+async def queue_story_live_update(session: AsyncSession, team_id: UUID) -> None:
     member_user_ids = await session.scalars(
         select(Membership.user_id).filter_by(team_id=team_id, status=MembershipStatus.ACTIVE)
     )

@@ -6,18 +6,13 @@ from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from alongside.clock import get_current_time
-from alongside.memberships.access import GRANTS_TEAM_ACCESS
+from alongside.memberships.access import select_readable_team_ids
 from alongside.models.prayer_event import PrayerEvent
 from alongside.models.stretch import Stretch
-from alongside.models.team import Membership, Team
 from alongside.stretches import schemas
 
 # Long enough to include every event of the current date, in any time zone.
 RECENT_EVENT_PERIOD = timedelta(days=2)
-
-
-def select_readable_team_ids(user_id: UUID) -> Select[UUID]:
-    return select(Team.id).join(Membership).where(Membership.user_id == user_id, GRANTS_TEAM_ACCESS)
 
 
 def select_newest_stretches(user_id: UUID) -> Select[Stretch]:

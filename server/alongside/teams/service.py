@@ -8,8 +8,8 @@ from alongside.errors import ConflictError, ErrorCode
 from alongside.gateways.live_update_bus import Topic
 from alongside.invites.service import create_invite_code
 from alongside.memberships.access import CURRENT_STATUSES
-from alongside.memberships.service import lock_user
 from alongside.models.team import Membership, MembershipStatus, Role, Team
+from alongside.row_locks import lock_user
 from alongside.stories.starter_set import create_starter_drafts
 from alongside.teams.schemas import TeamCreate
 

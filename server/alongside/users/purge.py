@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from alongside.clock import get_current_time
 from alongside.context import AppContext
+from alongside.failure_isolation import isolate_failure
 from alongside.models.sign_in import ProviderIdentity
 from alongside.models.story import Story
 from alongside.models.stretch import Stretch
@@ -30,8 +31,9 @@ async def purge_deleted_accounts(context: AppContext) -> None:
         )
         user_ids = result.all()
     for user_id in user_ids:
-        async with context.open_transaction() as session:
-            await purge_account(session, user_id)
+        with isolate_failure("account_purge_failed", user_id=str(user_id)):
+            async with context.open_transaction() as session:
+                await purge_account(session, user_id)
 
 
 async def purge_account(session: AsyncSession, user_id: UUID) -> None:

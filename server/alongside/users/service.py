@@ -6,9 +6,11 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from alongside.commit_effects import queue_live_update
 from alongside.gateways.live_update_bus import Topic
 from alongside.media.access import require_own_media
+from alongside.memberships.access import CURRENT_STATUSES
 from alongside.models.media import MediaPurpose
-from alongside.models.team import Membership, MembershipStatus, Role, Team
+from alongside.models.team import Membership, Role, Team
 from alongside.models.user import User
+from alongside.row_locks import lock_user
 from alongside.users.schemas import Profile, ProfileUpdate
 
 
@@ -26,7 +28,7 @@ async def get_profile(session: AsyncSession, user_id: UUID) -> Profile:
 
 
 async def update_profile(session: AsyncSession, user_id: UUID, changes: ProfileUpdate) -> Profile:
-    user = await session.get_one(User, user_id)
+    user = await lock_user(session, user_id)
     if changes.display_name is not None:
         user.display_name = changes.display_name
     if changes.avatar_key is not None:
@@ -42,10 +44,7 @@ async def queue_profile_live_updates(session: AsyncSession, user_id: UUID) -> No
     member_user_ids = await session.scalars(
         select(Membership.user_id)
         .join(Team)
-        .where(
-            Team.goer_user_id == user_id,
-            Membership.status.in_([MembershipStatus.ACTIVE, MembershipStatus.PENDING]),
-        )
+        .where(Team.goer_user_id == user_id, Membership.status.in_(CURRENT_STATUSES))
     )
     queue_live_update(session, Topic.TEAMS, member_user_ids)
 
