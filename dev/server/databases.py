@@ -47,6 +47,9 @@ def create_empty_database() -> Iterator[str]:
     database_name = f"alongside_test_{uuid4().hex}"
     asyncio.run(execute_maintenance_statement(f"CREATE DATABASE {database_name}"))
     try:
+        # Temporary data need not survive a crash of PostgreSQL, so no commit waits for the disk.
+        statement = f"ALTER DATABASE {database_name} SET synchronous_commit = off"
+        asyncio.run(execute_maintenance_statement(statement))
         yield build_database_url(database_name)
     finally:
         asyncio.run(execute_maintenance_statement(f"DROP DATABASE {database_name} WITH (FORCE)"))

@@ -5,6 +5,7 @@ import subprocess
 from collections.abc import Iterator, Sequence
 from contextlib import contextmanager
 from pathlib import Path
+from typing import BinaryIO
 
 from pydantic import SecretStr
 from redis import Redis
@@ -25,10 +26,17 @@ def build_environment(settings: Settings) -> dict[str, str]:
 
 @contextmanager
 def run_process(
-    command: Sequence[str | Path], settings: Settings, working_directory: str | Path | None = None
+    command: Sequence[str | Path],
+    settings: Settings,
+    working_directory: str | Path | None = None,
+    output_file: BinaryIO | None = None,
 ) -> Iterator[subprocess.Popen[bytes]]:
     with subprocess.Popen(
-        command, env=build_environment(settings), cwd=working_directory
+        command,
+        env=build_environment(settings),
+        cwd=working_directory,
+        stdout=output_file,
+        stderr=output_file,
     ) as process:
         try:
             yield process

@@ -1,3 +1,5 @@
+import gc
+import logging
 import shutil
 from dataclasses import replace
 from uuid import uuid4
@@ -8,16 +10,29 @@ from httpx import ASGITransport, AsyncClient
 from alongside.application import create_app
 from alongside.clock import get_current_time
 from alongside.gateways.factory import create_gateways
-from alongside.models.base import Base
+from alongside.logging_config import configure_logging
 from alongside.settings import Settings
 from dev.server.databases import REDIS_URL, create_temporary_database
-from dev.server.fakes.identity_provider import FakeIdentityServer
+from dev.server.fakes.identity_provider import get_shared_server
 from dev.server.fakes.job_queue import FakeJobQueue
 from dev.server.fakes.live_update_bus import FakeLiveUpdateBus
 from dev.server.mailbox import find_free_port, run_mailbox
 from dev.server.processes import delete_redis_keys
 from tests.support.factory import Factory
+from tests.support.processes import run_api_process
+from tests.support.request_bodies import build_event_body, build_story_body
 from tests.support.sign_in import EmailSignIn, ProviderSignIn
+from tests.support.statements import delete_all_rows
+
+
+def pytest_configure():
+    # structlog's default renderer takes seconds to format one traceback.
+    configure_logging(logging.WARNING)
+
+
+def pytest_collection_finish():
+    # Otherwise every full garbage collection traverses all imported modules and collected tests.
+    gc.freeze()
 
 
 @pytest.fixture(scope="session")
@@ -31,6 +46,7 @@ def settings(mailbox, tmp_path_factory):
     with create_temporary_database() as database_url:
         settings = Settings(
             database_url=database_url,
+            database_timeout_seconds=120,
             redis_url=REDIS_URL,
             redis_key_prefix=f"alongside_test_{uuid4().hex}",
             secret_key=uuid4().hex,
@@ -53,13 +69,18 @@ async def app(settings):
         yield app
 
 
+@pytest.fixture(scope="session")
+async def api_process(settings):
+    """A second API. It has one database connection, so a request that held it would block all."""
+    async with run_api_process(settings.model_copy(update={"database_pool_size": 1})) as api:
+        yield api
+
+
 @pytest.fixture
 async def context(app, mailbox):
     """The app's AppContext, with an empty database, mailbox, job queue and media directory."""
     context = app.state.context
-    async with context.open_session() as session:
-        for table in reversed(Base.metadata.sorted_tables):
-            await session.execute(table.delete())
+    await delete_all_rows(context)
     mailbox.messages.clear()
     context.gateways.job_queue.job_ids.clear()
     shutil.rmtree(context.settings.media_directory)
@@ -115,6 +136,35 @@ async def sender(factory, team):
 
 
 @pytest.fixture
+async def second_team(factory, sender):
+    second_team = await factory.create_team(await factory.create_account())
+    await factory.create_membership(second_team, sender)
+    return second_team
+
+
+@pytest.fixture
+def post_story(client, goer, team):
+    """A function that posts a published update. Keyword arguments override body fields."""
+
+    def post_story(account=goer, **overrides):
+        body = build_story_body(team.id, **overrides)
+        return client.post("/stories", json=body, headers=account.headers)
+
+    return post_story
+
+
+@pytest.fixture
+def post_event(client, sender, story):
+    """A function that posts a prayer event for `story`. Keyword arguments override body fields."""
+
+    def post_event(account=sender, **overrides):
+        body = build_event_body(story.team_id, story.id, **overrides)
+        return client.post("/events", json=body, headers=account.headers)
+
+    return post_event
+
+
+@pytest.fixture
 def live_update_bus(replace_gateways):
     live_update_bus = FakeLiveUpdateBus()
     replace_gateways(live_update_bus=live_update_bus)
@@ -123,10 +173,11 @@ def live_update_bus(replace_gateways):
 
 @pytest.fixture
 def identity_server(replace_gateways):
-    with FakeIdentityServer() as identity_server:
-        replace_gateways(identity_providers=identity_server.create_providers())
-        yield identity_server
-        identity_server.shutdown()
+    identity_server = get_shared_server()
+    identity_server.outage_response = None
+    identity_server.forms_by_path.clear()
+    replace_gateways(identity_providers=identity_server.create_providers())
+    return identity_server
 
 
 @pytest.fixture

@@ -3,17 +3,19 @@
 import json
 import re
 import subprocess
+import sys
 from dataclasses import dataclass
 
+import aiofiles
 import pytest
-from httpx import AsyncClient, Response
-from sqlalchemy import text
+from httpx import Response
 
 from dev.server.processes import build_environment
 from tests.support.factory import Factory
 from tests.support.live_updates import open_websocket
-from tests.support.observed_process import API_COMMAND, run_observed_api_process
+from tests.support.processes import API_ARGUMENTS, run_api_process
 from tests.support.responses import get_error
+from tests.support.statements import execute_statement
 
 DISPLAY_NAME = "Wilhelmina"
 EMAIL = "wilhelmina@example.org"
@@ -34,11 +36,6 @@ class LoggedTraffic:
         return [entry for entry in entries if entry.get("request_id") == request_id]
 
 
-async def execute_statement(context, statement):
-    async with context.open_session() as session:
-        await session.execute(text(statement))
-
-
 async def send_failing_request(client, context):
     """Violate a constraint, for which PostgreSQL's error quotes the row's name and email."""
     await execute_statement(context, "ALTER TABLE users ADD CONSTRAINT ck CHECK (false) NOT VALID")
@@ -56,8 +53,9 @@ async def traffic(app, settings, tmp_path_factory):
     team = await factory.create_team(goer)
     log_path = tmp_path_factory.mktemp("logs") / "api.log"
     async with (
-        run_observed_api_process(settings, log_path) as api,
-        AsyncClient(base_url=api.base_url, headers=goer.headers, trust_env=False) as client,
+        aiofiles.open(log_path, "wb") as log_file,
+        run_api_process(settings, output_file=log_file) as api,
+        api.open_client(goer.headers) as client,
         open_websocket(api.base_url, goer.headers),
     ):
         await client.post("/codes/preview", json={"code": INVITE_CODE})
@@ -70,7 +68,7 @@ async def traffic(app, settings, tmp_path_factory):
 
 
 def run_api_until_exit(environment):
-    command = [*API_COMMAND, "--port=0"]
+    command = [sys.executable, *API_ARGUMENTS, "--port=0"]
     return subprocess.run(command, env=environment, capture_output=True, text=True, timeout=90)
 
 

@@ -10,26 +10,18 @@ from uuid import uuid4
 from zipfile import ZipFile
 
 import pytest
-from httpx import AsyncClient
 
-from alongside.clock import get_current_time
 from dev.server.databases import create_empty_database
 from dev.server.mailbox_router import parse_message
 from dev.server.processes import build_environment
-from tests.support.processes import run_api_process, run_worker_process, wait_until
+from tests.support.polling import wait_until
+from tests.support.processes import run_api_process, run_worker_process
+from tests.support.request_bodies import build_event_body, build_story_body
 
 SERVER_DIRECTORY = Path(__file__).parents[1]
 GIT_URL = f"git+{SERVER_DIRECTORY.parent.as_uri()}#subdirectory=server"
 # Dependencies and the build backend come from the test environment, so nothing is downloaded.
 PIP_OPTIONS = ["--quiet", "--no-index", "--no-deps", "--no-build-isolation"]
-STORY_FIELDS = {
-    "kind": "starter",
-    "status": "published",
-    "title": "Who I am",
-    "steps": ["I am a midwife."],
-    "prayerPrompt": "Pray for steady hands.",
-    "scene": "coast",
-}
 
 
 @pytest.fixture(scope="module")
@@ -74,9 +66,9 @@ def installed_settings(python_path, settings):
 @pytest.fixture(scope="module")
 async def installed_client(python_path, installed_settings):
     async with (
-        run_api_process(installed_settings, python_path) as base_url,
+        run_api_process(installed_settings, python_path) as api,
         run_worker_process(installed_settings, python_path),
-        AsyncClient(base_url=base_url, timeout=30, trust_env=False) as client,
+        api.open_client() as client,
     ):
         yield client
 
@@ -99,16 +91,7 @@ async def sign_in_by_email(client, mailbox):
 
 async def publish_story_in_new_team(client, goer):
     team = await send_request(client, "POST /teams", goer, name="Clinic", displayName="Hannah")
-    return await send_request(
-        client, "POST /stories", goer, id=str(uuid4()), teamId=team["id"], **STORY_FIELDS
-    )
-
-
-async def record_prayer(client, sender, story, note):
-    now = get_current_time()
-    ids = {"id": str(uuid4()), "teamId": story["teamId"], "storyId": story["id"]}
-    times = {"prayedAt": now.isoformat(), "localDate": now.date().isoformat()}
-    await send_request(client, "POST /events", sender, note=note, **ids, **times)
+    return await send_request(client, "POST /stories", goer, **build_story_body(team["id"]))
 
 
 def test_wheel_holds_nothing_from_dev_or_tests(wheel_path):
@@ -125,8 +108,9 @@ async def test_installed_server_delivers_a_note_to_the_goer(installed_client, ma
     story = await publish_story_in_new_team(client, goer)
     invite = await send_request(client, f"GET /teams/{story['teamId']}/invite", goer)
     await send_request(client, "POST /codes/redeem", sender, code=invite["code"], displayName="Jo")
+    event = build_event_body(story["teamId"], story["id"], note="Praying for the clinic")
 
-    await record_prayer(client, sender, story, "Praying for the clinic")
+    await send_request(client, "POST /events", sender, **event)
 
     activity = await send_request(client, f"GET /activity?teamId={story['teamId']}", goer)
     assert [item["note"] for item in activity["items"]] == ["Praying for the clinic"]

@@ -21,11 +21,10 @@ from alongside.models.sign_in import Provider
 
 CLIENT_ID = "app.alongside.fake"
 APPLE_TEAM_ID = "FAKETEAMID"
-SHUTDOWN_POLL_INTERVAL_SECONDS = 0.02
 
 
 class FakeIdentityServer(ThreadingHTTPServer):
-    """Serves from a daemon thread until `shutdown` is called."""
+    """Serves from a daemon thread until the process exits."""
 
     def __init__(self) -> None:
         super().__init__(("127.0.0.1", 0), IdentityRequestHandler)
@@ -35,9 +34,7 @@ class FakeIdentityServer(ThreadingHTTPServer):
         self.forms_by_path: dict[str, dict[str, str]] = {}
         self.client_private_key = ec.generate_private_key(ec.SECP256R1())
         self.rotate_signing_key()
-        Thread(
-            target=self.serve_forever, args=[SHUTDOWN_POLL_INTERVAL_SECONDS], daemon=True
-        ).start()
+        Thread(target=self.serve_forever, daemon=True).start()
 
     def rotate_signing_key(self) -> None:
         self.key_id = uuid4().hex

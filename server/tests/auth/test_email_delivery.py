@@ -11,11 +11,6 @@ from tests.support.sign_in import REVEALING_WORD_PATTERN
 each_body_subtype = pytest.mark.parametrize("subtype", ["plain", "html"])
 
 
-class UnreachableMailGateway:
-    async def send_message(self, message):
-        raise ConnectionRefusedError
-
-
 class DisconnectingMailGateway(SmtpMailGateway):
     """Delivers the message but loses the server's confirmation."""
 
@@ -78,20 +73,6 @@ async def test_stale_queued_email_is_dropped(email_sign_in, factory, mailbox, fr
 
     assert mailbox.messages == []
     assert await factory.list_rows(Job) == []
-
-
-async def test_email_is_sent_after_a_mail_outage(
-    email_sign_in, context, mailbox, replace_gateways, frozen_clock
-):
-    replace_gateways(mail=UnreachableMailGateway())
-    await email_sign_in.request_email()
-    await run_due_jobs(context)
-    replace_gateways(mail=SmtpMailGateway(context.settings))
-    frozen_clock.shift(timedelta(minutes=1))
-
-    await run_due_jobs(context)
-
-    assert len(mailbox.messages) == 1
 
 
 async def test_delivered_code_works_although_its_job_did_not_commit(

@@ -1,8 +1,7 @@
 import asyncio
 from collections import Counter
 
-from httpx import AsyncClient
-from sqlalchemy import text, update
+from sqlalchemy import update
 
 from alongside.clock import get_current_time
 from alongside.invites.service import regenerate_invite_code
@@ -18,24 +17,7 @@ from tests.support.invites import (
     redeem_code,
     regenerate_invite,
 )
-from tests.support.processes import run_api_process, wait_until
-
-BLOCKED_QUERY_COUNT = text(
-    "SELECT count(*) FROM pg_stat_activity"
-    " WHERE datname = current_database() AND wait_event_type = 'Lock'"
-)
-
-
-async def start_blocked_request(context, request):
-    """Return the task of `request` once it waits for a row lock that the test holds."""
-
-    async def count_blocked_queries():
-        async with context.open_session() as session:
-            return await session.scalar(BLOCKED_QUERY_COUNT)
-
-    task = asyncio.create_task(request)
-    await wait_until(count_blocked_queries)
-    return task
+from tests.support.polling import start_blocked_task
 
 
 async def count_statuses(requests):
@@ -98,7 +80,7 @@ async def test_join_that_overlaps_a_regeneration_is_refused(
 ):
     async with context.open_session() as session:
         await regenerate_invite_code(session, TeamAccess(team.id, goer.id, Role.GOER, goer.id))
-        request = await start_blocked_request(context, redeem_code(client, invitee, invite_code))
+        request = await start_blocked_task(context, redeem_code(client, invitee, invite_code))
 
     assert (await request).json()["code"] == "invite_code_not_active"
 
@@ -110,7 +92,7 @@ async def test_rejoin_that_overlaps_a_removal_is_refused(
 
     async with context.open_session() as session:
         await remove_members(session, team.id, [sender.membership_id])
-        request = await start_blocked_request(context, redeem_code(client, sender, invite_code))
+        request = await start_blocked_task(context, redeem_code(client, sender, invite_code))
 
     assert (await request).json()["code"] == "invite_code_not_active"
     assert await list_membership_statuses(factory, sender) == ["removed"]
@@ -123,22 +105,17 @@ async def test_join_that_overlaps_account_deletion_is_refused(
         await session.execute(
             update(User).filter_by(id=invitee.id).values(deletion_requested_at=get_current_time())
         )
-        request = await start_blocked_request(context, redeem_code(client, invitee, invite_code))
+        request = await start_blocked_task(context, redeem_code(client, invitee, invite_code))
 
     assert (await request).status_code == 401
 
 
-async def test_two_api_processes_allow_ten_parallel_attempts_in_total(settings, invitee):
-    async with (
-        run_api_process(settings) as first_url,
-        run_api_process(settings) as second_url,
-        AsyncClient(base_url=first_url, timeout=30, trust_env=False) as first_client,
-        AsyncClient(base_url=second_url, timeout=30, trust_env=False) as second_client,
-    ):
+async def test_two_api_processes_allow_ten_parallel_attempts_in_total(client, api_process, invitee):
+    async with api_process.open_client() as second_client:
         status_counts = await count_statuses(
-            submit_code(client, invitee, UNKNOWN_CODE)
+            submit_code(api_client, invitee, UNKNOWN_CODE)
             for submit_code in [preview_code, redeem_code] * 10
-            for client in [first_client, second_client]
+            for api_client in [client, second_client]
         )
 
     assert status_counts == {404: 10, 429: 30}

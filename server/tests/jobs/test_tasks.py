@@ -5,7 +5,8 @@ import pytest
 from alongside.clock import get_current_time
 from alongside.gateways.job_queue import CeleryJobQueue
 from alongside.models.user import UserSession
-from tests.support.processes import run_worker_process, wait_until
+from tests.support.polling import wait_until
+from tests.support.processes import run_worker_process
 
 
 @pytest.fixture(scope="module")

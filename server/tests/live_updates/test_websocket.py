@@ -1,10 +1,8 @@
 import asyncio
-from uuid import uuid4
 
 import pytest
 from redis.asyncio import Redis
 
-from alongside.clock import get_current_time
 from alongside.gateways.live_update_bus import Topic
 from alongside.models.team import MembershipStatus
 from tests.support.live_updates import (
@@ -15,7 +13,7 @@ from tests.support.live_updates import (
     wait_for_subscription,
 )
 from tests.support.loopback_server import serve_app
-from tests.support.processes import run_api_process, wait_until
+from tests.support.polling import wait_until
 
 # No request in this file publishes this topic, so it can mark the end of a socket's frames.
 SENTINEL_TOPIC = Topic.PUSH
@@ -68,19 +66,6 @@ async def collect_topics(context, factory, connect_websocket, goer, team, sender
     return collect_topics
 
 
-async def post_prayer_event(client, sender, story):
-    now = get_current_time()
-    event = {
-        "id": str(uuid4()),
-        "teamId": str(story.team_id),
-        "storyId": str(story.id),
-        "note": "Praying for the clinic",
-        "prayedAt": now.isoformat(),
-        "localDate": now.date().isoformat(),
-    }
-    (await client.post("/events", json=event, headers=sender.headers)).raise_for_status()
-
-
 @pytest.mark.parametrize("headers", [{}, {"Authorization": "Bearer invalid"}])
 async def test_socket_without_a_valid_session_is_closed_with_4401(connect_websocket, headers):
     websocket = await connect_websocket(headers)
@@ -88,16 +73,16 @@ async def test_socket_without_a_valid_session_is_closed_with_4401(connect_websoc
     assert await receive_close_code(websocket) == 4401
 
 
-async def test_frame_holds_only_the_topic(client, connect_websocket, goer, sender, story):
+async def test_frame_holds_only_the_topic(post_event, connect_websocket, goer):
     websocket = await connect_websocket(goer.headers)
 
-    await post_prayer_event(client, sender, story)
+    await post_event()
 
     assert await websocket.recv() == '{"topic":"activity"}'
 
 
-async def test_prayer_signals_the_goer_and_its_author_only(client, collect_topics, sender, story):
-    await post_prayer_event(client, sender, story)
+async def test_prayer_signals_the_goer_and_its_author_only(post_event, collect_topics):
+    await post_event()
 
     assert await collect_topics() == {"goer": {"activity"}, "sender": {"stretches"}}
 
@@ -183,11 +168,8 @@ async def test_closed_socket_leaves_no_task_running(connect_websocket, goer):
     assert await wait_until(lambda: asyncio.all_tasks() <= initial_tasks)
 
 
-async def test_prayer_reaches_a_socket_of_another_process(client, settings, goer, sender, story):
-    async with (
-        run_api_process(settings) as base_url,
-        open_websocket(base_url, goer.headers) as websocket,
-    ):
-        await post_prayer_event(client, sender, story)
+async def test_prayer_reaches_a_socket_of_another_process(api_process, post_event, goer):
+    async with open_websocket(api_process.base_url, goer.headers) as websocket:
+        await post_event()
 
         assert await receive_topic(websocket) == "activity"

@@ -1,8 +1,5 @@
 import pytest
 
-from alongside.media.storage import get_variant_directory, get_variant_path
-from alongside.media.variants import MediaVariant
-
 
 @pytest.fixture
 def upload_file(client):
@@ -12,20 +9,6 @@ def upload_file(client):
         )
 
     return upload_file
-
-
-@pytest.fixture
-def store_media(factory, settings):
-    """A function that arranges a row and its files without a conversion, and returns the key."""
-
-    async def store_media(account, variants=MediaVariant, **overrides):
-        media = await factory.create_media(account, **overrides)
-        get_variant_directory(settings, media.key).mkdir()
-        for variant in variants:
-            get_variant_path(settings, media.key, variant).write_bytes(bytes(10_000))
-        return media.key
-
-    return store_media
 
 
 @pytest.fixture

@@ -46,21 +46,11 @@ async def get_statuses(client, factory, goer, team, sender):
     return get_statuses
 
 
-@pytest.fixture
-def create_avatar(factory, store_media):
-    async def create_avatar(account):
-        key = await store_media(account, purpose="avatar")
-        await factory.update_row(User, account.id, avatar_key=key)
-        return key
-
-    return create_avatar
-
-
 @pytest.mark.parametrize("column_name", ["cover_key", "media_key"])
 async def test_published_story_media_is_readable_by_active_members_only(
-    factory, store_media, get_statuses, goer, team, column_name
+    factory, get_statuses, goer, team, column_name
 ):
-    key = await store_media(goer)
+    key = await factory.store_media(goer)
     await factory.create_story(team, **{column_name: key})
 
     statuses = await get_statuses(key)
@@ -70,9 +60,9 @@ async def test_published_story_media_is_readable_by_active_members_only(
 
 @pytest.mark.parametrize("status", [StoryStatus.DRAFT, StoryStatus.DELETED])
 async def test_unpublished_story_media_is_readable_by_its_uploader_only(
-    factory, store_media, get_statuses, goer, team, story, status
+    factory, get_statuses, goer, team, story, status
 ):
-    key = await store_media(goer)
+    key = await factory.store_media(goer)
     await factory.create_story(team, cover_key=key, status=status)
 
     statuses = await get_statuses(key)
@@ -80,67 +70,57 @@ async def test_unpublished_story_media_is_readable_by_its_uploader_only(
     assert statuses == {"goer": 200, "sender": 404, "other_sender": 404, **OUTSIDER_STATUSES}
 
 
-async def test_goer_avatar_is_readable_by_active_members_only(create_avatar, get_statuses, goer):
-    statuses = await get_statuses(await create_avatar(goer))
+async def test_goer_avatar_is_readable_by_active_members_only(factory, get_statuses, goer):
+    statuses = await get_statuses(await factory.create_avatar(goer))
 
     assert statuses == {"goer": 200, "sender": 200, "other_sender": 200, **OUTSIDER_STATUSES}
 
 
 async def test_sender_avatar_is_readable_by_that_sender_and_their_goer_only(
-    create_avatar, get_statuses, sender
+    factory, get_statuses, sender
 ):
-    statuses = await get_statuses(await create_avatar(sender))
+    statuses = await get_statuses(await factory.create_avatar(sender))
 
     assert statuses == {"goer": 200, "sender": 200, "other_sender": 404, **OUTSIDER_STATUSES}
 
 
-async def test_goer_can_read_the_avatar_of_a_pending_sender(
-    factory, create_avatar, get_statuses, team
-):
-    key = await create_avatar(await factory.create_sender(team, MembershipStatus.PENDING))
+async def test_goer_can_read_the_avatar_of_a_pending_sender(factory, get_statuses, team):
+    key = await factory.create_avatar(await factory.create_sender(team, MembershipStatus.PENDING))
 
     assert (await get_statuses(key))["goer"] == 200
 
 
-async def test_replaced_avatar_is_not_readable_by_others(create_avatar, get_statuses, goer):
-    replaced_key = await create_avatar(goer)
-    await create_avatar(goer)
+async def test_replaced_avatar_is_not_readable_by_others(factory, get_statuses, goer):
+    replaced_key = await factory.create_avatar(goer)
+    await factory.create_avatar(goer)
 
     assert (await get_statuses(replaced_key))["sender"] == 404
 
 
-async def test_avatar_of_a_deleted_account_is_not_readable(
-    factory, create_avatar, get_statuses, sender
-):
-    key = await create_avatar(sender)
+async def test_avatar_of_a_deleted_account_is_not_readable(factory, get_statuses, sender):
+    key = await factory.create_avatar(sender)
     await factory.update_row(User, sender.id, deletion_requested_at=get_current_time())
 
     assert (await get_statuses(key))["goer"] == 404
 
 
-async def test_story_media_of_a_closed_team_is_not_readable(
-    factory, store_media, get_statuses, goer, team
-):
-    key = await store_media(goer)
+async def test_story_media_of_a_closed_team_is_not_readable(factory, get_statuses, goer, team):
+    key = await factory.store_media(goer)
     await factory.create_story(team, cover_key=key)
     await factory.update_row(Team, team.id, archived=True)
 
     assert (await get_statuses(key))["sender"] == 404
 
 
-async def test_goer_avatar_of_a_closed_team_is_not_readable(
-    factory, create_avatar, get_statuses, goer, team
-):
-    key = await create_avatar(goer)
+async def test_goer_avatar_of_a_closed_team_is_not_readable(factory, get_statuses, goer, team):
+    key = await factory.create_avatar(goer)
     await factory.update_row(Team, team.id, archived=True)
 
     assert (await get_statuses(key))["sender"] == 404
 
 
-async def test_range_request_by_a_removed_member_is_refused(
-    client, factory, store_media, goer, team
-):
-    key = await store_media(goer)
+async def test_range_request_by_a_removed_member_is_refused(client, factory, goer, team):
+    key = await factory.store_media(goer)
     await factory.create_story(team, media_key=key)
     removed_sender = await factory.create_sender(team, MembershipStatus.REMOVED)
 
@@ -151,16 +131,16 @@ async def test_range_request_by_a_removed_member_is_refused(
     assert response.status_code == 404
 
 
-async def test_upload_of_another_user_cannot_be_attached(context, store_media, goer, sender):
-    key = await store_media(sender, purpose="avatar")
+async def test_upload_of_another_user_cannot_be_attached(context, factory, goer, sender):
+    key = await factory.store_media(sender, purpose="avatar")
 
     async with context.open_session() as session:
         with pytest.raises(InvalidInputError):
             await require_own_media(session, goer.id, key, MediaPurpose.AVATAR)
 
 
-async def test_upload_cannot_be_attached_for_another_purpose(context, store_media, goer):
-    key = await store_media(goer, purpose="avatar")
+async def test_upload_cannot_be_attached_for_another_purpose(context, factory, goer):
+    key = await factory.store_media(goer, purpose="avatar")
 
     async with context.open_session() as session:
         with pytest.raises(InvalidInputError):

@@ -9,7 +9,6 @@ from alongside.jobs.service import run_cleanup
 from alongside.media.access import require_own_media
 from alongside.models.media import Media, MediaPurpose
 from alongside.models.story import StoryKind
-from alongside.models.user import User
 
 pytestmark = pytest.mark.usefixtures("team")
 
@@ -26,18 +25,16 @@ def create_directory(context, name):
     return directory
 
 
-async def test_unreferenced_upload_is_deleted_after_a_day(
-    context, factory, store_media, goer, list_media_paths
-):
-    await store_media(goer)
+async def test_unreferenced_upload_is_deleted_after_a_day(context, factory, goer, list_media_paths):
+    await factory.store_media(goer)
 
     await run_cleanup_after(context, timedelta(hours=25))
 
     assert (list_media_paths(), await factory.list_rows(Media)) == ([], [])
 
 
-async def test_recent_unreferenced_upload_is_retained(context, store_media, goer, list_media_paths):
-    await store_media(goer)
+async def test_recent_unreferenced_upload_is_retained(context, factory, goer, list_media_paths):
+    await factory.store_media(goer)
 
     await run_cleanup_after(context, timedelta(hours=23))
 
@@ -45,28 +42,24 @@ async def test_recent_unreferenced_upload_is_retained(context, store_media, goer
 
 
 @pytest.mark.parametrize("column_name", ["cover_key", "media_key"])
-async def test_story_media_is_retained(
-    context, factory, store_media, goer, team, list_media_paths, column_name
-):
-    await factory.create_story(team, **{column_name: await store_media(goer)})
+async def test_story_media_is_retained(context, factory, goer, team, list_media_paths, column_name):
+    await factory.create_story(team, **{column_name: await factory.store_media(goer)})
 
     await run_cleanup_after(context, timedelta(days=30))
 
     assert len(list_media_paths()) == 1
 
 
-async def test_current_avatar_is_retained(context, factory, store_media, goer, list_media_paths):
-    await factory.update_row(User, goer.id, avatar_key=await store_media(goer, purpose="avatar"))
+async def test_current_avatar_is_retained(context, factory, goer, list_media_paths):
+    await factory.create_avatar(goer)
 
     await run_cleanup_after(context, timedelta(days=30))
 
     assert len(list_media_paths()) == 1
 
 
-async def test_upload_that_is_being_attached_is_retained(
-    context, store_media, goer, list_media_paths
-):
-    key = await store_media(goer)
+async def test_upload_that_is_being_attached_is_retained(context, factory, goer, list_media_paths):
+    key = await factory.store_media(goer)
 
     async with context.open_session() as session:
         await require_own_media(session, goer.id, key, MediaPurpose.STORY)
@@ -76,9 +69,9 @@ async def test_upload_that_is_being_attached_is_retained(
 
 
 async def test_files_of_a_deleted_story_are_deleted(
-    client, context, factory, store_media, goer, team, list_media_paths
+    client, context, factory, goer, team, list_media_paths
 ):
-    key = await store_media(goer)
+    key = await factory.store_media(goer)
     update = await factory.create_story(team, kind=StoryKind.UPDATE, media_key=key)
     await client.delete(f"/stories/{update.id}", headers=goer.headers)
 
@@ -88,10 +81,10 @@ async def test_files_of_a_deleted_story_are_deleted(
 
 
 async def test_files_of_a_deleted_account_are_deleted_with_its_purge(
-    client, context, factory, store_media, goer, team, list_media_paths
+    client, context, factory, goer, team, list_media_paths
 ):
-    await factory.create_story(team, cover_key=await store_media(goer))
-    await factory.update_row(User, goer.id, avatar_key=await store_media(goer, purpose="avatar"))
+    await factory.create_story(team, cover_key=await factory.store_media(goer))
+    await factory.create_avatar(goer)
     await client.delete("/me", headers=goer.headers)
 
     await run_cleanup_after(context, timedelta(hours=2))

@@ -7,8 +7,8 @@ from tests.support.responses import get_error
 
 
 @pytest.fixture
-async def video_key(store_media, goer, team):
-    return await store_media(goer, media_type="video")
+async def video_key(factory, goer, team):
+    return await factory.store_media(goer, media_type="video")
 
 
 async def test_range_request_returns_the_requested_bytes(client, goer, video_key):
@@ -43,8 +43,8 @@ async def test_media_is_not_compressed(client, goer, video_key, variant):
     assert "Content-Encoding" not in response.raise_for_status().headers
 
 
-async def test_photo_has_no_video_variant(client, store_media, goer, team):
-    key = await store_media(goer, variants=["full.jpg", "card.jpg"])
+async def test_photo_has_no_video_variant(client, factory, goer, team):
+    key = await factory.store_media(goer, variants=["full.jpg", "card.jpg"])
 
     response = await client.get(f"/media/{key}/video.mp4", headers=goer.headers)
 

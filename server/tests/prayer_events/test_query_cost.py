@@ -3,13 +3,13 @@ from itertools import combinations
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import Integer, func, insert, literal, select, text
+from sqlalchemy import Integer, func, insert, literal, select
 
 from alongside.clock import get_current_time
 from alongside.models.prayer_event import PrayerEvent
 from alongside.models.team import Team
 from alongside.pagination import encode_cursor
-from tests.support.statements import count_scanned_rows, record_statements
+from tests.support.statements import count_scanned_rows, execute_statement, record_statements
 
 MAX_STATEMENT_COUNT = 3
 ACTIVITY_PARAMETER_SETS = [
@@ -43,9 +43,11 @@ async def insert_events(context, story, sender, count):
         await session.execute(insert(PrayerEvent).from_select(columns, select(*columns.values())))
 
 
-async def refresh_statistics(context):
-    async with context.open_session() as session:
-        await session.execute(text("ANALYZE"))
+@pytest.fixture(scope="module", autouse=True)
+async def truncate_events_on_exit(app):
+    """DELETE would leave 100,000 dead rows, which every later test would scan."""
+    yield
+    await execute_statement(app.state.context, "TRUNCATE prayer_events")
 
 
 @pytest.mark.parametrize("is_retry", [False, True])
@@ -84,7 +86,7 @@ async def test_activity_page_reads_under_1000_of_100000_events(
     for _ in range(100):
         small_team = await factory.insert_row(Team())
         await insert_events(context, await factory.create_story(small_team), sender, 20)
-    await refresh_statistics(context)
+    await execute_statement(context, "ANALYZE")
     queries = [
         build_activity_query(parameter_names, *filter_values)
         for parameter_names in ACTIVITY_PARAMETER_SETS

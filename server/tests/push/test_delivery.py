@@ -1,5 +1,5 @@
 from datetime import timedelta
-from uuid import UUID, uuid4
+from uuid import UUID
 
 import pytest
 import time_machine
@@ -21,20 +21,9 @@ def push_gateway(replace_gateways):
 
 
 @pytest.fixture
-async def update_id(client, goer, team):
+async def update_id(post_story):
     """The id of an update that was just posted, and whose job has not run."""
-    update = {
-        "id": str(uuid4()),
-        "teamId": str(team.id),
-        "kind": "update",
-        "status": "published",
-        "title": "The road is open",
-        "steps": ["Supplies arrived today."],
-        "prayerPrompt": "Give thanks with us.",
-        "scene": "coast",
-    }
-    response = await client.post("/stories", json=update, headers=goer.headers)
-    return UUID(response.raise_for_status().json()["id"])
+    return UUID((await post_story()).raise_for_status().json()["id"])
 
 
 @pytest.fixture

@@ -13,11 +13,7 @@ from alongside.models.push import PushMessage, PushToken
 from alongside.models.story import Story, StoryKind, StoryStatus
 from alongside.models.team import Membership, MembershipStatus, Team
 from tests.support.jobs import run_due_jobs
-
-
-async def register_token(client, account, **overrides):
-    registration = {"token": "device-token", "platform": "ios"} | overrides
-    return await client.put("/push/token", json=registration, headers=account.headers)
+from tests.support.push import register_token
 
 
 async def list_messages(client, account):
@@ -51,13 +47,6 @@ async def second_device(client, factory, sender):
     device = replace(sender, headers=await factory.create_session_headers(sender.id))
     await register_token(client, device)
     return device
-
-
-@pytest.fixture
-async def second_team(factory, sender):
-    team = await factory.create_team(await factory.create_account())
-    await factory.create_membership(team, sender)
-    return team
 
 
 async def test_registering_again_replaces_the_token_of_the_session(client, factory, sender):

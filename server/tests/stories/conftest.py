@@ -1,28 +1,7 @@
-from uuid import uuid4
-
 import pytest
 
 from alongside.models.story import StoryKind
-
-STORY_CONTENT = {
-    "status": "published",
-    "title": "The clinic opened",
-    "steps": ["Forty mothers came on the first day."],
-    "prayerPrompt": "Pray for enough medicine.",
-    "scene": "savanna",
-}
-
-
-@pytest.fixture
-def post_story(client, goer, team):
-    """A function that posts a published update. Keyword arguments override body fields."""
-
-    def post_story(account=goer, **overrides):
-        identity = {"id": str(uuid4()), "teamId": str(team.id), "kind": "update"}
-        body = identity | STORY_CONTENT | overrides
-        return client.post("/stories", json=body, headers=account.headers)
-
-    return post_story
+from tests.support.request_bodies import STORY_CONTENT
 
 
 @pytest.fixture

@@ -48,10 +48,3 @@ def list_stretches(client, sender):
         return response.json()["stretches"]
 
     return list_stretches
-
-
-@pytest.fixture
-async def second_team(factory, sender):
-    second_team = await factory.create_team(await factory.create_account())
-    await factory.create_membership(second_team, sender)
-    return second_team

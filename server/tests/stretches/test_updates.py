@@ -71,7 +71,7 @@ async def test_schedule_change_keeps_the_snooze(patch_stretch):
     assert response.json()["snoozedUntil"] == SNOOZE_TIME
 
 
-async def test_past_snooze_is_kept(patch_stretch, list_stretches, time_machine):
+async def test_past_snooze_is_retained(patch_stretch, list_stretches, time_machine):
     await patch_stretch(snoozedUntil=SNOOZE_TIME)
 
     time_machine.move_to("2027-03-03T12:00:00Z")

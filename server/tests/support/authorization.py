@@ -7,12 +7,11 @@ from sqlalchemy import select, update
 
 from alongside.auth.sessions import create_session_token
 from alongside.gateways.push import PushPayload
-from alongside.media.storage import MediaVariant, get_variant_directory
-from alongside.models.media import Media, MediaPurpose, MediaType
+from alongside.models.media import MediaType
 from alongside.models.push import PushMessageKind, PushToken
 from alongside.models.story import StoryKind, StoryStatus
 from alongside.models.team import Membership, MembershipStatus, Team
-from alongside.models.user import User, UserSession
+from alongside.models.user import UserSession
 
 TEAM_ID = uuid4()
 OTHER_TEAM_ID = uuid4()
@@ -68,14 +67,14 @@ async def create_caller_accounts(factory):
     team = await factory.create_team(goer, id=TEAM_ID, name=TEAM_NAME)
     await factory.create_invite_code(team, code=INVITE_CODE)
     await factory.create_membership(team, sender, id=MEMBERSHIP_ID)
-    await create_avatar(factory, goer, GOER_AVATAR_KEY)
-    await create_avatar(factory, sender, SENDER_AVATAR_KEY)
+    await factory.create_avatar(goer, key=GOER_AVATAR_KEY)
+    await factory.create_avatar(sender, key=SENDER_AVATAR_KEY)
 
-    await create_media(factory, goer, DRAFT_COVER_KEY, MediaPurpose.STORY)
+    await factory.store_media(goer, key=DRAFT_COVER_KEY)
     await factory.create_story(
         team, id=DRAFT_ID, status=StoryStatus.DRAFT, title=DRAFT_TEXT, cover_key=DRAFT_COVER_KEY
     )
-    await create_media(factory, goer, VIDEO_KEY, MediaPurpose.STORY, MediaType.VIDEO)
+    await factory.store_media(goer, key=VIDEO_KEY, media_type=MediaType.VIDEO)
     story = await factory.create_story(
         team, id=STORY_ID, kind=StoryKind.UPDATE, order=None, title=STORY_TEXT, media_key=VIDEO_KEY
     )
@@ -88,27 +87,6 @@ async def create_caller_accounts(factory):
         Caller.OTHER_SENDER: await factory.create_sender(team),
         Caller.GOER: goer,
     }
-
-
-async def create_media(factory, account, key, purpose, media_type=MediaType.PHOTO):
-    await factory.insert_row(
-        Media(
-            key=key,
-            uploader_user_id=account.id,
-            purpose=purpose,
-            media_type=media_type,
-            byte_count=1,
-        )
-    )
-    directory = get_variant_directory(factory.context.settings, key)
-    directory.mkdir(parents=True)
-    for variant in MediaVariant:
-        (directory / variant).write_bytes(b"content")
-
-
-async def create_avatar(factory, account, key):
-    await create_media(factory, account, key, MediaPurpose.AVATAR)
-    await factory.update_row(User, account.id, avatar_key=key)
 
 
 async def prepare_caller(context, accounts, caller):

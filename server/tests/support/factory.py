@@ -7,6 +7,8 @@ from sqlalchemy import select, update
 from alongside.auth.sessions import create_session_token
 from alongside.clock import get_current_time
 from alongside.invites.codes import generate_code
+from alongside.media.storage import get_variant_directory
+from alongside.media.variants import MediaVariant
 from alongside.models.media import Media, MediaPurpose, MediaType
 from alongside.models.prayer_event import PrayerEvent
 from alongside.models.story import Scene, Story, StoryKind, StoryStatus
@@ -77,6 +79,20 @@ class Factory:
         """Insert the row of an upload, without its files."""
         defaults = {"purpose": MediaPurpose.STORY, "media_type": MediaType.PHOTO, "byte_count": 1}
         return await self.insert_row(Media(uploader_user_id=uploader.id, **defaults | overrides))
+
+    async def store_media(self, uploader, variants=MediaVariant, **overrides):
+        """Arrange an upload's row and files without a conversion, and return its key."""
+        key = (await self.create_media(uploader, **overrides)).key
+        directory = get_variant_directory(self.context.settings, key)
+        directory.mkdir()
+        for variant in variants:
+            (directory / variant).write_bytes(bytes(10_000))
+        return key
+
+    async def create_avatar(self, account, **overrides):
+        key = await self.store_media(account, purpose=MediaPurpose.AVATAR, **overrides)
+        await self.update_row(User, account.id, avatar_key=key)
+        return key
 
     async def create_story(self, team, **overrides):
         defaults = {

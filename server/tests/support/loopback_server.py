@@ -8,7 +8,7 @@ import uvicorn
 
 from alongside.application import create_app
 from alongside.gateways.factory import create_gateways
-from tests.support.processes import wait_until
+from tests.support.polling import wait_until
 
 
 def create_app_with_overrides(settings, **overrides):

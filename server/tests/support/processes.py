@@ -1,68 +1,74 @@
 """Runs the production API and worker as real processes on the loopback interface."""
 
 import asyncio
-import inspect
+import socket
 import sys
 from contextlib import asynccontextmanager
+from dataclasses import dataclass
+from subprocess import Popen
 from tempfile import TemporaryDirectory
 
-import httpx
+from httpx import AsyncClient
 
 from alongside.gateways.job_queue import create_celery_app
 from dev.server.mailbox import find_free_port
 from dev.server.processes import run_process
+from tests.support.polling import wait_until
 
-POLL_INTERVAL_SECONDS = 0.05
-STARTUP_TIMEOUT_SECONDS = 90
+API_ARGUMENTS = ("-m", "uvicorn", "alongside.main:app")
+WORKER_ARGUMENTS = ("-m", "celery", "--app=alongside.worker", "worker", "--without-mingle")
+PROCESS_TIMEOUT_SECONDS = 90
 
 
-async def wait_until(get_result, timeout_seconds=30):
-    """Poll `get_result`, which may be async, and return its first truthy result."""
-    async with asyncio.timeout(timeout_seconds):
-        while True:
-            result = get_result()
-            if inspect.isawaitable(result):
-                result = await result
-            if result:
-                return result
-            await asyncio.sleep(POLL_INTERVAL_SECONDS)
+@dataclass
+class ApiProcess:
+    base_url: str
+    process: Popen
+
+    def open_client(self, headers=None):
+        return AsyncClient(
+            base_url=self.base_url,
+            headers=headers,
+            timeout=PROCESS_TIMEOUT_SECONDS,
+            trust_env=False,
+        )
 
 
 @asynccontextmanager
-async def run_ready_process(command, settings, check_readiness):
+async def run_ready_process(command, settings, check_readiness, output_file=None):
     """Run `command` outside the checkout, and wait until `check_readiness()` is truthy."""
-    with TemporaryDirectory() as directory, run_process(command, settings, directory) as process:
+    with (
+        TemporaryDirectory() as directory,
+        run_process(command, settings, directory, output_file) as process,
+    ):
 
         async def check_process():
             assert process.poll() is None, f"{command[0]} exited with {process.returncode}"
             return await asyncio.to_thread(check_readiness)
 
-        await wait_until(check_process, STARTUP_TIMEOUT_SECONDS)
-        yield
+        await wait_until(check_process, PROCESS_TIMEOUT_SECONDS)
+        yield process
 
 
-def is_api_healthy(base_url):
-    try:
-        return httpx.get(f"{base_url}/health", trust_env=False).is_success
-    except httpx.TransportError:
-        return False
+def is_port_listening(port):
+    with socket.socket() as connection:
+        return connection.connect_ex(("127.0.0.1", port)) == 0
 
 
 @asynccontextmanager
-async def run_api_process(settings, python_path=sys.executable):
-    """Yield the base URL of a new API process, such as http://127.0.0.1:41234."""
+async def run_api_process(settings, python_path=sys.executable, output_file=None):
     port = find_free_port()
-    base_url = f"http://127.0.0.1:{port}"
-    command = [python_path, "-m", "uvicorn", "alongside.main:app", f"--port={port}"]
-    async with run_ready_process(command, settings, lambda: is_api_healthy(base_url)):
-        yield base_url
+    command = [python_path, *API_ARGUMENTS, f"--port={port}"]
+    async with run_ready_process(
+        command, settings, lambda: is_port_listening(port), output_file
+    ) as process:
+        yield ApiProcess(f"http://127.0.0.1:{port}", process)
 
 
 @asynccontextmanager
 async def run_worker_process(settings, python_path=sys.executable):
     """Run a worker with its periodic tasks. Yields a Celery client of the same broker."""
-    command = [python_path, "-m", "celery", "--app=alongside.worker", "worker", "--beat"]
-    command += ["--concurrency=1", "--without-mingle", "--without-gossip"]
+    command = [python_path, *WORKER_ARGUMENTS, "--beat", "--concurrency=1", "--without-gossip"]
     with create_celery_app(settings) as client:
         async with run_ready_process(command, settings, lambda: client.control.ping(timeout=0.2)):
             yield client

@@ -1,12 +1,27 @@
-"""Measures the database work of a request without timing it."""
+"""Runs plain SQL, and measures the database work of a request without timing it."""
 
 from contextlib import contextmanager
 
 from sqlalchemy import event, text
 
+from alongside.models.base import Base
+
+DELETE_STATEMENTS = " ".join(
+    f"DELETE FROM {table.name};" for table in reversed(Base.metadata.sorted_tables)
+)
 SCANNED_ROW_COUNT_QUERY = text(
     "SELECT seq_tup_read + idx_tup_fetch FROM pg_stat_xact_user_tables WHERE relname = :name"
 )
+
+
+async def execute_statement(context, statement):
+    async with context.open_session() as session:
+        await session.execute(text(statement))
+
+
+async def delete_all_rows(context):
+    """One round trip. On small tables, DELETE is much faster than TRUNCATE."""
+    await execute_statement(context, f"DO $$ BEGIN {DELETE_STATEMENTS} END $$")
 
 
 @contextmanager

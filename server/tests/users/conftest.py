@@ -1,39 +1,9 @@
-from datetime import timedelta
-
 import pytest
-
-from alongside.clock import get_current_time
-from alongside.models.stretch import Cadence, Stretch
-from tests.support.media_files import build_photo
-
-
-@pytest.fixture
-def upload_photo(client):
-    """A function that uploads a photo and returns its key."""
-
-    async def upload_photo(account, purpose):
-        response = await client.post(
-            f"/media?purpose={purpose}", files={"file": build_photo()}, headers=account.headers
-        )
-        return response.raise_for_status().json()["key"]
-
-    return upload_photo
 
 
 @pytest.fixture
 async def stretch(factory, team, sender):
-    today = get_current_time().date()
-    return await factory.insert_row(
-        Stretch(
-            team_id=team.id,
-            sender_user_id=sender.id,
-            start_date=today,
-            end_date=today + timedelta(days=6),
-            cadence=Cadence.DAILY,
-            reminder_time="08:00",
-            timezone="Asia/Kathmandu",
-        )
-    )
+    return await factory.create_stretch(team, sender, timezone="Asia/Kathmandu")
 
 
 @pytest.fixture

@@ -48,8 +48,8 @@ async def test_blank_or_long_display_name_is_refused(client, sender, display_nam
     assert response.json()["code"] == "invalid_request"
 
 
-async def test_omitted_avatar_keeps_its_value(client, sender, upload_photo):
-    avatar_key = await upload_photo(sender, "avatar")
+async def test_omitted_avatar_keeps_its_value(client, sender, factory):
+    avatar_key = str(await factory.store_media(sender, purpose="avatar"))
     await patch_profile(client, sender, avatarKey=avatar_key)
 
     response = await patch_profile(client, sender, displayName="Mary")
@@ -63,23 +63,28 @@ async def test_omitted_display_name_keeps_its_value(client, sender):
     assert response.json()["displayName"] == "Ruth"
 
 
-async def test_null_removes_the_avatar(client, sender, upload_photo):
-    await patch_profile(client, sender, avatarKey=await upload_photo(sender, "avatar"))
+async def test_null_removes_the_avatar(client, sender, factory):
+    avatar_key = str(await factory.store_media(sender, purpose="avatar"))
+    await patch_profile(client, sender, avatarKey=avatar_key)
 
     response = await patch_profile(client, sender, avatarKey=None)
 
     assert response.json()["avatarKey"] is None
 
 
-async def test_another_users_upload_cannot_be_the_avatar(client, goer, sender, upload_photo):
-    response = await patch_profile(client, sender, avatarKey=await upload_photo(goer, "avatar"))
+async def test_another_users_upload_cannot_be_the_avatar(client, goer, sender, factory):
+    avatar_key = str(await factory.store_media(goer, purpose="avatar"))
+
+    response = await patch_profile(client, sender, avatarKey=avatar_key)
 
     assert response.json()["code"] == "media_not_found"
 
 
 @pytest.mark.usefixtures("team")
-async def test_story_photo_cannot_be_the_avatar(client, goer, upload_photo):
-    response = await patch_profile(client, goer, avatarKey=await upload_photo(goer, "story"))
+async def test_story_photo_cannot_be_the_avatar(client, goer, factory):
+    avatar_key = str(await factory.store_media(goer, purpose="story"))
+
+    response = await patch_profile(client, goer, avatarKey=avatar_key)
 
     assert response.json()["code"] == "media_not_found"
 

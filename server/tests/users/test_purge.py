@@ -7,7 +7,6 @@ from alongside.auth.hashing import compute_keyed_hash
 from alongside.jobs.service import run_cleanup
 from alongside.models.base import Base
 from alongside.models.prayer_event import PrayerEvent
-from alongside.models.team import InviteCode
 from alongside.models.user import User
 from tests.support.jobs import run_due_jobs
 from tests.support.sign_in import build_session_headers
@@ -36,11 +35,10 @@ def purge_account(client, context):
 
 
 @pytest.fixture
-async def sender_values(client, factory, email_sign_in, upload_photo, apple_sender, story, stretch):
+async def sender_values(client, factory, email_sign_in, apple_sender, story, stretch):
     """Gives the sender a row in every table that can hold one, and returns identifying values."""
     sender = apple_sender
-    avatar_key = await upload_photo(sender, "avatar")
-    await client.patch("/me", json={"avatarKey": avatar_key}, headers=sender.headers)
+    avatar_key = await factory.create_avatar(sender)
     push_token = {"token": "senders-device-token", "platform": "ios"}
     await client.put("/push/token", json=push_token, headers=sender.headers)
     await client.post("/reports", json={"storyId": str(story.id)}, headers=sender.headers)
@@ -63,13 +61,12 @@ async def sender_values(client, factory, email_sign_in, upload_photo, apple_send
 
 
 @pytest.fixture
-async def goer_values(client, factory, upload_photo, goer, team, sender):
-    avatar_key = await upload_photo(goer, "avatar")
-    await client.patch("/me", json={"avatarKey": avatar_key}, headers=goer.headers)
-    story = await factory.create_story(team, cover_key=await upload_photo(goer, "story"))
-    unattached_key = await upload_photo(goer, "story")
+async def goer_values(client, factory, goer, team, sender):
+    avatar_key = await factory.create_avatar(goer)
+    story = await factory.create_story(team, cover_key=await factory.store_media(goer))
+    unattached_key = await factory.store_media(goer)
     await factory.create_prayer_event(story, sender, note="A received note")
-    await factory.insert_row(InviteCode(code="K7MQ4XRA", team_id=team.id))
+    await factory.create_invite_code(team, code="K7MQ4XRA")
     return [
         goer.id,
         goer.email,
@@ -120,9 +117,9 @@ async def test_purged_senders_avatar_is_not_on_disk(context, purge_account, send
 
 @pytest.mark.usefixtures("goer_values")
 async def test_purge_deletes_all_and_only_the_goers_files(
-    context, purge_account, upload_photo, goer, sender
+    context, purge_account, factory, goer, sender
 ):
-    sender_key = await upload_photo(sender, "avatar")
+    sender_key = str(await factory.store_media(sender, purpose="avatar"))
 
     await purge_account(goer)
 
