@@ -1,6 +1,6 @@
 import asyncio
 from collections.abc import AsyncIterator, Iterator
-from contextlib import asynccontextmanager, contextmanager, suppress
+from contextlib import asynccontextmanager, contextmanager
 from uuid import UUID
 
 import structlog
@@ -11,6 +11,7 @@ from alongside.live_updates.topic_queue import TopicQueue
 logger = structlog.get_logger()
 
 RESUBSCRIBE_DELAY_SECONDS = 1
+CANCELLATION_TIMEOUT_SECONDS = 0.1
 
 
 class LiveUpdateDispatcher:
@@ -43,9 +44,10 @@ class LiveUpdateDispatcher:
         try:
             yield
         finally:
-            task.cancel()
-            with suppress(asyncio.CancelledError):
-                await task
+            # On Python 3.11, the `asyncio.wait_for` in redis-py can suppress a cancellation.
+            while not task.done():
+                task.cancel()
+                await asyncio.wait([task], timeout=CANCELLATION_TIMEOUT_SECONDS)
 
     async def _maintain_subscription(self, bus: RedisLiveUpdateBus) -> None:
         while True:

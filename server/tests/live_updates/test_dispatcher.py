@@ -1,7 +1,10 @@
+import asyncio
+from contextlib import suppress
 from uuid import uuid4
 
 from alongside.gateways.live_update_bus import LiveUpdate, Topic
 from alongside.live_updates.dispatcher import LiveUpdateDispatcher
+from tests.support.polling import wait_until
 
 USER_ID = uuid4()
 
@@ -45,3 +48,23 @@ async def test_closed_queue_receives_nothing():
     dispatch_topics(dispatcher, [Topic.ACTIVITY])
 
     assert await drain_queue(queue) == []
+
+
+class CancellationSuppressingBus:
+    def __init__(self):
+        self.subscription_task = None
+
+    async def receive_updates(self, on_subscribed, on_update):
+        self.subscription_task = asyncio.current_task()
+        with suppress(asyncio.CancelledError):
+            await asyncio.Future()
+        await asyncio.Future()
+
+
+async def test_subscription_closes_although_its_first_cancellation_is_suppressed():
+    bus = CancellationSuppressingBus()
+
+    async with asyncio.timeout(30) as timeout, LiveUpdateDispatcher().open_subscription(bus):
+        await wait_until(lambda: bus.subscription_task is not None)
+
+    assert (bus.subscription_task.cancelled(), timeout.expired()) == (True, False)
