@@ -11,6 +11,7 @@ import { clock } from './clock';
 import { createCrashReporter } from './crashReporter';
 import { createDisplay } from './display';
 import { draftFiles } from './draftFiles';
+import { fetchResponse } from './fetchResponse';
 import { haptics } from './haptics';
 import { createIdentity } from './identity';
 import { imageCache } from './imageCache';
@@ -39,7 +40,7 @@ export function createDeviceServices() {
     },
     clock,
     createId: randomUUID,
-    fetch,
+    fetch: fetchResponse,
     openWebSocket,
     storage: AsyncStorage,
     secureStorage,

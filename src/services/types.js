@@ -6,7 +6,7 @@
  * @property {Config} config
  * @property {Clock} clock
  * @property {() => string} createId Returns a random UUID.
- * @property {typeof fetch} fetch
+ * @property {(request: Request) => Promise<Response>} fetch
  * @property {(url: string, token: string) => WebSocket} openWebSocket
  * @property {Storage} storage
  * @property {SecureStorage} secureStorage

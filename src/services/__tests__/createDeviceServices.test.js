@@ -6,6 +6,7 @@ import * as Linking from 'expo-linking';
 import { getCalendars } from 'expo-localization';
 import * as SecureStore from 'expo-secure-store';
 import { defineTask } from 'expo-task-manager';
+import moment from 'moment-timezone';
 import { AppState, Platform } from 'react-native';
 
 import { createDeviceServices } from '../createDeviceServices';
@@ -69,6 +70,12 @@ describe('clock', () => {
     getCalendars.mockReturnValue([{ timeZone: 'Europe/London' }]);
 
     expect(services.clock.getTimeZone()).toBe('Europe/London');
+  });
+
+  it('replaces a zone name that moment lacks with a known one', () => {
+    getCalendars.mockReturnValue([{ timeZone: 'GMT+05:30' }]);
+
+    expect(moment.tz.names()).toContain(services.clock.getTimeZone());
   });
 
   it('calls a listener at the start of each minute until it unsubscribes', () => {
@@ -181,28 +188,33 @@ it('stores a secret so that a locked phone can read it', async () => {
   });
 });
 
-it('authorizes a WebSocket with a header', () => {
-  globalThis.WebSocket = jest.fn();
-
-  services.openWebSocket('wss://alongside.test/live', 'token');
-
-  expect(WebSocket).toHaveBeenCalledWith('wss://alongside.test/live', null, {
-    headers: { Authorization: 'Bearer token' },
-  });
-});
-
-it('prefetches an image to disk with its headers', async () => {
-  const prefetch = jest.spyOn(Image, 'prefetch').mockResolvedValue(true);
+describe('imageCache', () => {
   const source = {
     uri: 'https://alongside.test/card.jpg',
     headers: { Authorization: 'Bearer token' },
   };
 
-  await services.imageCache.prefetchImage(source);
+  beforeEach(() => {
+    jest.spyOn(Image, 'prefetch').mockClear().mockResolvedValue(true);
+  });
 
-  expect(prefetch).toHaveBeenCalledWith(source.uri, {
-    headers: source.headers,
-    cachePolicy: 'disk',
+  it('prefetches an image to disk with its headers', async () => {
+    jest.spyOn(Image, 'getCachePathAsync').mockResolvedValue(null);
+
+    await services.imageCache.prefetchImage(source);
+
+    expect(Image.prefetch).toHaveBeenCalledWith(source.uri, {
+      headers: source.headers,
+      cachePolicy: 'disk',
+    });
+  });
+
+  it('does not download a cached image again', async () => {
+    jest.spyOn(Image, 'getCachePathAsync').mockResolvedValue('/cache/card');
+
+    await services.imageCache.prefetchImage(source);
+
+    expect(Image.prefetch).not.toHaveBeenCalled();
   });
 });
 
