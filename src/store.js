@@ -8,6 +8,7 @@ import { addInviteListeners } from './actions/invites';
 import { addLiveUpdateListeners } from './actions/liveUpdates';
 import { addMediaCacheListeners } from './actions/mediaCache';
 import { addNotificationSettingsListeners } from './actions/notificationSettings';
+import { reportStorageError } from './actions/persistence';
 import { addPushListeners } from './actions/push';
 import { addReminderListeners } from './actions/reminders';
 import { addSessionListeners } from './actions/session';
@@ -15,6 +16,7 @@ import { addSignInListeners } from './actions/signIn';
 import { addStoryDraftListeners } from './actions/storyDrafts';
 import { addSyncListeners } from './actions/sync';
 import { api } from './api/generated/endpoints';
+import { createSliceStorage } from './createSliceStorage';
 import { createRootReducer } from './reducers/createRootReducer';
 
 const LISTENER_GROUPS = [
@@ -34,11 +36,15 @@ const LISTENER_GROUPS = [
 
 /**
  * Returns the store and a promise of its rehydration. The extra argument of thunks and listeners
- * is `services`, plus `locks` and `flushPersistedState`.
+ * is `services`, plus `sliceStorage`, `locks` and `flushPersistedState`.
  */
 export function createAppStore(services) {
+  const sliceStorage = createSliceStorage(services.storage, (error) =>
+    store.dispatch(reportStorageError(error)),
+  );
   const extra = {
     ...services,
+    sliceStorage,
     locks: {
       mediaCache: new Mutex(),
       push: new Mutex(),
@@ -57,7 +63,7 @@ export function createAppStore(services) {
   }
 
   const store = configureStore({
-    reducer: createRootReducer(services.storage),
+    reducer: createRootReducer(sliceStorage),
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
         thunk: { extraArgument: extra },

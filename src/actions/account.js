@@ -1,6 +1,7 @@
 import { callEndpoint } from '../api/callEndpoint';
 import { api } from '../api/generated/endpoints';
 import { uploadMedia } from '../api/uploadMedia';
+import { deletionRequested } from '../reducers/profile';
 import {
   revocationFailed,
   revocationStarted,
@@ -34,16 +35,18 @@ export function saveProfile({ displayName, photo, signal }) {
 }
 
 export function deleteAccount() {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { flushPersistedState }) => {
     const userId = selectUserId(getState());
+    dispatch(deletionRequested());
     dispatch(revocationStarted());
+    await flushPersistedState();
     const { error } = await dispatch(callEndpoint(api.endpoints.deleteAccount));
     if (!error) {
       await dispatch(eraseLocalAccount(userId));
       return {};
     }
     dispatch(revocationFailed());
-    // The session was already invalid, so the account still exists.
+    // The listener ignored this 401 while the revocation was in progress.
     if (error.status === 401) {
       dispatch(sessionRejected());
     }

@@ -1,5 +1,6 @@
-// Unsent prayers are stored outside redux-persist, which overwrites its state after a failed read
-// and hides a failed write. Each has one key, which names the user who owns it.
+// Unsent prayers are stored outside redux-persist, so that "I prayed" can await its write and
+// they can outlast a rejected session. Each has one key, which names the user who owns it.
+import { compareInstants } from '../domain/calendarDates';
 
 const buildKey = (userId, eventId = '') => `pendingEvent:${userId}:${eventId}`;
 
@@ -12,10 +13,7 @@ export async function readPendingEvents(storage, userId) {
   const entries = await storage.multiGet(await listKeys(storage, userId));
   return entries
     .map(([, value]) => JSON.parse(value))
-    .sort(
-      (first, second) =>
-        Date.parse(first.prayedAt) - Date.parse(second.prayedAt),
-    );
+    .sort((first, second) => compareInstants(first.prayedAt, second.prayedAt));
 }
 
 export function writePendingEvent(storage, userId, event) {

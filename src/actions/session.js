@@ -12,6 +12,7 @@ import {
 } from '../reducers/session';
 import { toastShown } from '../reducers/toast';
 import {
+  selectIsDeletionRequested,
   selectIsRevoking,
   selectProfile,
   selectUserId,
@@ -26,6 +27,7 @@ import {
   deleteAllPendingEvents,
   readPendingEvents,
 } from './pendingEventStorage';
+import { rehydrateUnreadSlices, reportStorageError } from './persistence';
 
 // Someone who must clear their phone quickly does not wait for a slow connection.
 const REVOCATION_TIMEOUT_MS = 2000;
@@ -55,6 +57,7 @@ export function endSession() {
       dispatch(api.util.resetApiState());
       const removals = [
         deleteCredentials(services),
+        services.sliceStorage.removeUnreadItems(),
         services.flushPersistedState(),
         services.notifications.cancelAllNotifications(),
         services.backgroundTask.unregisterTask(),
@@ -71,6 +74,7 @@ export function endSession() {
 
 export function restoreSession() {
   return async (dispatch, getState, services) => {
+    const sliceReadError = await dispatch(rehydrateUnreadSlices());
     let credentials;
     try {
       credentials = await readCredentials(services);
@@ -86,6 +90,9 @@ export function restoreSession() {
     const cachedProfile = selectProfile(getState());
     if (cachedProfile && cachedProfile.id !== credentials.userId) {
       dispatch(sessionEnded());
+    }
+    if (sliceReadError) {
+      dispatch(reportStorageError(sliceReadError));
     }
     await dispatch(activateSession(credentials));
   };
@@ -111,9 +118,11 @@ export function startSession({ token, profile }) {
 
 /** Ends the session on this phone and discards the user's unsent prayers. */
 export function eraseLocalAccount(userId) {
-  return async (dispatch, getState, { storage }) => {
+  return async (dispatch, getState, { crashReporter, storage }) => {
     await dispatch(endSession());
-    await deleteAllPendingEvents(storage, userId);
+    await deleteAllPendingEvents(storage, userId).catch(
+      crashReporter.recordError,
+    );
   };
 }
 
@@ -124,9 +133,9 @@ export function signOut() {
     const revocation = dispatch(
       callEndpoint(api.endpoints.revokeCurrentSession),
     );
-    const timer = setTimeout(revocation.abort, REVOCATION_TIMEOUT_MS);
+    const timeoutId = setTimeout(revocation.abort, REVOCATION_TIMEOUT_MS);
     await revocation;
-    clearTimeout(timer);
+    clearTimeout(timeoutId);
     await dispatch(eraseLocalAccount(userId));
   };
 }
@@ -139,7 +148,12 @@ export function addSessionListeners(startListening) {
       if (selectIsRevoking(getState())) {
         return;
       }
-      await dispatch(endSession());
+      // After a deletion whose response was lost, the account cannot return for its unsent prayers.
+      await dispatch(
+        selectIsDeletionRequested(getState())
+          ? eraseLocalAccount(selectUserId(getState()))
+          : endSession(),
+      );
       dispatch(
         toastShown({
           variant: 'info',

@@ -1,5 +1,6 @@
 import { callEndpoint } from '../api/callEndpoint';
 import { api } from '../api/generated/endpoints';
+import { MINUTE_MS } from '../domain/calendarDates';
 import { parseSignInLink } from '../domain/signInInput';
 import { i18n } from '../i18n';
 import { linkOpened } from '../reducers/device';
@@ -16,7 +17,7 @@ import { selectEmailRequest, selectLinkAttempt } from '../selectors/signIn';
 import { startSession } from './session';
 
 // An email can wait 15 minutes in the server's queue, and is then valid for 15.
-const EMAIL_REQUEST_LIFETIME_MS = 30 * 60_000;
+const EMAIL_REQUEST_LIFETIME_MS = 30 * MINUTE_MS;
 
 /** Starts the session that `endpoint` returns, unless another method has started one meanwhile. */
 export function requestSession(endpoint, argument) {

@@ -41,3 +41,8 @@ export function addDays(date, dayCount) {
 export function countDaysBetween(startDate, endDate) {
   return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
 }
+
+/** ISO instants do not order correctly as text, because their fractional seconds vary in length. */
+export function compareInstants(firstInstant, secondInstant) {
+  return Date.parse(firstInstant) - Date.parse(secondInstant);
+}

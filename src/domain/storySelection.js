@@ -1,9 +1,5 @@
-// Instants are parsed before comparison, because their fractional seconds vary in length.
+import { compareInstants } from './calendarDates';
 import { compareIds } from './text';
-
-function compareInstants(firstInstant, secondInstant) {
-  return Date.parse(firstInstant) - Date.parse(secondInstant);
-}
 
 function compareByOrder(first, second) {
   return (first.order ?? 0) - (second.order ?? 0);

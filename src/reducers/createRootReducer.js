@@ -1,10 +1,9 @@
 import { combineReducers } from '@reduxjs/toolkit';
-import { createMigrate, createTransform, persistReducer } from 'redux-persist';
+import { persistReducer } from 'redux-persist';
 
 import { api } from '../api/generated/endpoints';
-import { limitCachedStories } from '../domain/storyCache';
-import { PERSIST_VERSION, persistMigrations } from '../persistMigrations';
 
+import { buildPersistConfig } from './buildPersistConfig';
 import { cacheSlice } from './cache';
 import { deviceSlice } from './device';
 import { invitesSlice } from './invites';
@@ -52,36 +51,14 @@ const USER_INDEPENDENT_SLICES = [
   signInSlice,
 ];
 
-const persistTransforms = {
-  stories: [
-    createTransform(limitCachedStories, null, { whitelist: ['items'] }),
-  ],
-};
-
-const unpersistedFields = {
-  notifications: ['requestedWalk', 'settings'],
-  signIn: ['linkAttempt'],
-};
-
 function createSliceReducer(slice, storage) {
   const reducer = USER_INDEPENDENT_SLICES.includes(slice)
     ? slice.reducer
     : (state, action) =>
         slice.reducer(sessionEnded.match(action) ? undefined : state, action);
-  if (!PERSISTED_SLICES.includes(slice)) {
-    return reducer;
-  }
-  const persistConfig = {
-    key: slice.name,
-    storage,
-    version: PERSIST_VERSION,
-    migrate: createMigrate(persistMigrations[slice.name] ?? {}),
-    transforms: persistTransforms[slice.name],
-    blacklist: unpersistedFields[slice.name],
-    // After its default timeout of 5 s, redux-persist overwrites the value with the initial state.
-    timeout: 0,
-  };
-  return persistReducer(persistConfig, reducer);
+  return PERSISTED_SLICES.includes(slice)
+    ? persistReducer(buildPersistConfig(slice.name, storage), reducer)
+    : reducer;
 }
 
 export function createRootReducer(storage) {

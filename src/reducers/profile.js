@@ -6,14 +6,22 @@ import { cacheUpdated } from './cache';
 
 export const profileSlice = createSlice({
   name: 'profile',
-  /** @type {{ value: import('../api/generated/types').Profile | null }} */
-  initialState: { value: null },
-  reducers: {},
+  initialState: {
+    /** @type {import('../api/generated/types').Profile | null} */
+    value: null,
+    /** True from a deletion request until a refresh shows that the account still exists. */
+    isDeletionRequested: false,
+  },
+  reducers: {
+    deletionRequested(state) {
+      state.isDeletionRequested = true;
+    },
+  },
   extraReducers: (builder) =>
     builder
-      .addCase(cacheUpdated, (state, { payload: { profile } }) => {
-        state.value = profile ?? state.value;
-      })
+      .addCase(cacheUpdated, (state, { payload: { profile } }) =>
+        profile ? { value: profile, isDeletionRequested: false } : state,
+      )
       .addMatcher(
         api.endpoints.updateProfile.matchFulfilled,
         (state, { payload: profile }) => {
@@ -21,3 +29,5 @@ export const profileSlice = createSlice({
         },
       ),
 });
+
+export const { deletionRequested } = profileSlice.actions;

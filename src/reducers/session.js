@@ -3,19 +3,25 @@ import { createAction, createSlice } from '@reduxjs/toolkit';
 /** The server refused the current token. */
 export const sessionRejected = createAction('session/sessionRejected');
 
-const NO_CREDENTIALS = { token: null, userId: null };
+const initialState = {
+  status: 'restoring',
+  token: null,
+  userId: null,
+  isRevoking: false,
+};
 
 export const sessionSlice = createSlice({
   name: 'session',
-  initialState: { status: 'restoring', ...NO_CREDENTIALS },
+  initialState,
   reducers: {
     sessionStarted: (state, { payload: { token, userId } }) => ({
+      ...initialState,
       status: 'signedIn',
       token,
       userId,
     }),
-    sessionEnded: () => ({ status: 'signedOut', ...NO_CREDENTIALS }),
-    sessionReadFailed: () => ({ status: 'unreadable', ...NO_CREDENTIALS }),
+    sessionEnded: () => ({ ...initialState, status: 'signedOut' }),
+    sessionReadFailed: () => ({ ...initialState, status: 'unreadable' }),
     revocationStarted(state) {
       state.isRevoking = true;
     },

@@ -24,10 +24,11 @@ export const storiesSlice = createSlice({
       .addCase(cacheUpdated, (state, { payload: { stories, teams } }) => {
         const items = stories ?? state.items;
         state.items = teams ? filterByReadableTeam(items, teams) : items;
-        if (stories && teams) {
+        if (teams) {
           state.loadedTeamIds = teams
             .filter(isTeamReadable)
-            .map((team) => team.id);
+            .map((team) => team.id)
+            .filter((id) => stories || state.loadedTeamIds.includes(id));
         }
       })
       .addCase(prayerEventSent, (state, { payload: event }) => {

@@ -1,7 +1,9 @@
+import { HOUR_MS } from '../domain/calendarDates';
+
 import { selectNow } from './device';
 
 // Long enough for a slow sign-in, and short enough not to reach the next user of a shared device.
-const PENDING_INVITE_LIFETIME_MS = 2 * 60 * 60_000;
+const PENDING_INVITE_LIFETIME_MS = 2 * HOUR_MS;
 
 /** The invite link that was opened last, until the user leaves Join or the link expires. */
 export const selectPendingInvite = (state) => state.invites.pendingInvite;

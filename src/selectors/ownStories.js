@@ -1,5 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { compareInstants } from '../domain/calendarDates';
+
 import { selectAreStoriesLoaded, selectTeamStories } from './stories';
 import { selectGoerTeam } from './teams';
 
@@ -21,9 +23,8 @@ export const selectOwnStarters = createSelector([selectOwnStories], (stories) =>
 export const selectOwnUpdates = createSelector([selectOwnStories], (stories) =>
   stories
     .filter((story) => story.kind === 'update')
-    .sort(
-      (first, second) =>
-        Date.parse(second.publishedAt) - Date.parse(first.publishedAt),
+    .sort((first, second) =>
+      compareInstants(second.publishedAt, first.publishedAt),
     ),
 );
 

@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
 import { getStretchState } from '../domain/plannedDays';
 import { isTeamReadable } from '../domain/teams';
@@ -22,4 +22,6 @@ export const selectTeamsByStretchState = createSelector(
       ),
     };
   },
+  // The default cache holds a result for each value of `now`.
+  { memoize: lruMemoize },
 );

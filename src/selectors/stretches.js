@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { getLocalDate } from '../domain/calendarDates';
+import { compareInstants, getLocalDate } from '../domain/calendarDates';
 import {
   computeStretchProgress,
   getStretchState,
@@ -19,6 +19,9 @@ import { selectPrayerEvents } from './prayerEvents';
 import { selectTeams } from './teams';
 
 const INITIAL_REMINDER_TIME = '08:00';
+
+// The default cache holds a result for each value of `now`. This bound must exceed the team count.
+const MAX_CACHED_SUMMARY_COUNT = 200;
 
 export const selectUnsentStretchChanges = (state) =>
   state.stretches.unsentChanges;
@@ -77,6 +80,7 @@ const selectLocalSummary = createSelector(
       ...computeStretchProgress({ stretch, prayerEvents }),
       ...summarizeReminders({ stretch, prayerEvents, now }),
     },
+  { memoizeOptions: { maxSize: MAX_CACHED_SUMMARY_COUNT } },
 );
 
 const selectIsStretchSynced = (state, teamId) =>
@@ -99,8 +103,7 @@ export const selectUnacknowledgedStretch = (state) =>
 /** The time last chosen on this phone, else that of the account's newest stretch. */
 export function selectDefaultReminderTime(state) {
   const [newestStretch] = [...selectStoredStretches(state)].sort(
-    (first, second) =>
-      Date.parse(second.createdAt) - Date.parse(first.createdAt),
+    (first, second) => compareInstants(second.createdAt, first.createdAt),
   );
   return (
     state.stretches.lastReminderTime ??

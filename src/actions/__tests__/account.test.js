@@ -75,3 +75,36 @@ it('signs out and reports a failure when the deletion itself gets a 401', async 
   expect(error.status).toBe(401);
   expect(getStatus()).toBe('signedOut');
 });
+
+describe('after a deletion without a response', () => {
+  const getStoredText = () =>
+    [...device.services.storage.items.values()].join();
+
+  beforeEach(async () => {
+    device.api.setHandler('createPrayerEvent', reportOutage);
+    device.api.setHandler('deleteAccount', () =>
+      Promise.reject(new TypeError('Network request failed')),
+    );
+    await device.store.dispatch(
+      recordPrayer(buildPrayerEvent({ note: 'For the clinic' })),
+    );
+    await device.store.dispatch(deleteAccount());
+  });
+
+  it('erases unsent prayers when the next launch gets a 401', async () => {
+    device.api.setHandler('getProfile', rejectToken);
+
+    await device.restartApp();
+
+    expect(getStoredText()).not.toContain('For the clinic');
+  });
+
+  it('retains them at a 401 once a refresh has shown that the account exists', async () => {
+    await device.store.dispatch(refreshAllData());
+
+    await refreshWithRevokedToken();
+    await device.waitUntilIdle();
+
+    expect(getStoredText()).toContain('For the clinic');
+  });
+});

@@ -4,9 +4,10 @@ import { buildStory, buildTeam, TEAM_ID } from '../../../testUtils/factories';
 import { callEndpoint } from '../../api/callEndpoint';
 import { getErrorMessage } from '../../api/errors';
 import { api } from '../../api/generated/endpoints';
+import { cacheUpdated } from '../../reducers/cache';
 import { selectRefreshError } from '../../selectors/cache';
 import { selectSessionStatus } from '../../selectors/session';
-import { selectStories } from '../../selectors/stories';
+import { selectAreStoriesLoaded, selectStories } from '../../selectors/stories';
 import { selectTeam } from '../../selectors/teams';
 import { refreshAllData } from '../sync';
 
@@ -81,6 +82,16 @@ describe('refresh', () => {
     );
 
     expect(selectStories(device.store.getState())).toEqual([]);
+  });
+
+  it("is needed again for a team's stories after rejoining it", () => {
+    device.store.dispatch(cacheUpdated({ teams: [] }));
+
+    device.store.dispatch(cacheUpdated({ teams: [team] }));
+
+    expect(selectAreStoriesLoaded(device.store.getState(), TEAM_ID)).toBe(
+      false,
+    );
   });
 });
 

@@ -9,6 +9,9 @@ export const errors = {
     'That team is no longer open to you. Thank you for praying.',
   sessionUnreadable:
     "This phone's secure storage couldn't be opened. Unlock the phone and try again.",
+  storageFailedTitle: "This phone isn't saving your changes",
+  storageFailedMessage:
+    'New drafts may be lost when Alongside closes. Check that the phone has free space, then restart it.',
   sessionRejectedTitle: "You've been signed out",
   sessionRejectedMessage: 'Sign in again to carry on.',
 
