@@ -1,4 +1,7 @@
-/** The version of the persisted state. Raise it when the shape of any persisted slice changes. */
+/**
+ * The version of the persisted state. When the shape of a persisted slice changes, raise it, add a
+ * migration, and create its fixture with `CREATE_STORAGE_FIXTURE=1 npx jest storageFormat`.
+ */
 export const PERSIST_VERSION = 1;
 
 /**
