@@ -8,6 +8,7 @@ import {
 } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 
+import { AppSwitcherOverlay } from './components/AppSwitcherOverlay';
 import { ErrorBoundary } from './containers/ErrorBoundary';
 import { MediaAccessProvider } from './containers/MediaAccessProvider';
 import { StartupGate } from './containers/StartupGate';
@@ -32,6 +33,7 @@ export function App({ services, store, Wrapper = Fragment }) {
                     </MediaAccessProvider>
                   </Wrapper>
                 </StartupGate>
+                <AppSwitcherOverlay />
               </KeyboardProvider>
             </SafeAreaProvider>
           </GestureHandlerRootView>

@@ -39,6 +39,12 @@ const SCREENS_BY_SESSION_STATUS = {
   ],
 };
 
+// `animation: 'none'` would disable swiping back on iOS, and a screen's own `animation` overrides it.
+const INSTANT_TRANSITION = { animation: 'timing', config: { duration: 0 } };
+const REDUCED_MOTION_OPTIONS = {
+  transitionSpec: { open: INSTANT_TRANSITION, close: INSTANT_TRANSITION },
+};
+
 function buildNavigationTheme({ background, divider, primary, surface, text }) {
   return {
     ...DefaultTheme,
@@ -70,7 +76,7 @@ export function RootNavigator() {
         screenOptions={{
           headerShown: false,
           cardStyle: styles.card,
-          ...(isMotionReduced && { animation: 'none' }),
+          ...(isMotionReduced && REDUCED_MOTION_OPTIONS),
         }}
       >
         {SCREENS_BY_SESSION_STATUS[sessionStatus].map((screenProps) => (

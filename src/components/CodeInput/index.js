@@ -44,7 +44,8 @@ export function CodeInput({
         value={value}
         autoCorrect={false}
         spellCheck={false}
-        caretHidden
+        // `caretHidden` would also disable the paste menu on Android.
+        selectionHandleColor="transparent"
         style={styles.input}
         {...textInputProps}
         {...focusProps}

@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { Modal } from 'react-native';
 
+import { useIsScreenFocused } from '../../utils/hooks/useIsScreenFocused';
+import { AppSwitcherOverlay } from '../AppSwitcherOverlay';
 import { ToneProvider } from '../ToneProvider';
 
 import { createModalQueue, ModalQueueContext } from './modalQueue';
@@ -13,7 +15,9 @@ import { useModalVisibility } from './useModalVisibility';
  * close it; `onClosed` runs once it is gone, when a native picker can be presented.
  */
 export function Sheet({ isOpen, title, onClose, onClosed, children }) {
-  const isVisible = useModalVisibility(Boolean(isOpen), onClosed);
+  // A native modal would otherwise cover the screen that a link or a notification opens.
+  const isShown = useIsScreenFocused() && Boolean(isOpen);
+  const isVisible = useModalVisibility(isShown, onClosed);
   const [childQueue] = useState(createModalQueue);
   const requestClose = () => onClose();
 
@@ -28,13 +32,14 @@ export function Sheet({ isOpen, title, onClose, onClosed, children }) {
     >
       <ModalQueueContext value={childQueue}>
         <ToneProvider tone="system">
-          <SheetPanel isOpen={isOpen} onClose={requestClose}>
-            <SheetContent isOpen={isOpen} title={title}>
+          <SheetPanel isOpen={isShown} onClose={requestClose}>
+            <SheetContent isOpen={isShown} title={title}>
               {children}
             </SheetContent>
           </SheetPanel>
         </ToneProvider>
       </ModalQueueContext>
+      <AppSwitcherOverlay />
     </Modal>
   );
 }

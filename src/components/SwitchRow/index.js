@@ -26,7 +26,8 @@ export function SwitchRow({
       tabIndex={-1}
       trailing={
         <Switch
-          aria-label={title}
+          // The native switch ignores `aria-label`.
+          accessibilityLabel={title}
           value={value}
           onValueChange={onValueChange}
           disabled={isDisabled}

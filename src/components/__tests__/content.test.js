@@ -1,6 +1,7 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AccessibilityInfo, AppState } from 'react-native';
 
+import { AppSwitcherOverlay } from '../AppSwitcherOverlay';
 import { getInitials } from '../Avatar/getInitials';
 import { Banner } from '../Banner';
 import { ErrorState } from '../ErrorState';
@@ -11,10 +12,10 @@ import { StoryImage } from '../StoryImage';
 import { Text } from '../Text';
 import { Toast } from '../Toast';
 
-const { announceForAccessibility } = AccessibilityInfo;
+const { announceForAccessibilityWithOptions } = AccessibilityInfo;
 
 beforeEach(() => {
-  announceForAccessibility.mockClear();
+  announceForAccessibilityWithOptions.mockClear();
 });
 
 describe('getInitials', () => {
@@ -97,17 +98,43 @@ describe('SkeletonList', () => {
   });
 });
 
+describe('AppSwitcherOverlay', () => {
+  const emitAppState = (state) =>
+    act(() => AppState.addEventListener.mock.lastCall[1](state));
+
+  beforeEach(() => {
+    render(<AppSwitcherOverlay />);
+  });
+
+  it('covers an inactive app', () => {
+    emitAppState('inactive');
+
+    expect(screen.getByTestId('app-switcher-overlay')).toBeOnTheScreen();
+  });
+
+  it('disappears when the app is active again', () => {
+    emitAppState('inactive');
+
+    emitAppState('active');
+
+    expect(screen.queryByTestId('app-switcher-overlay')).not.toBeOnTheScreen();
+  });
+});
+
 describe('Banner', () => {
   it('announces an error', () => {
     render(<Banner variant="error" message="No connection." />);
 
-    expect(announceForAccessibility).toHaveBeenCalledWith('No connection.');
+    expect(announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+      'No connection.',
+      { queue: true },
+    );
   });
 
   it('does not announce information', () => {
     render(<Banner message="A nickname is fine." />);
 
-    expect(announceForAccessibility).not.toHaveBeenCalled();
+    expect(announceForAccessibilityWithOptions).not.toHaveBeenCalled();
   });
 });
 
@@ -115,8 +142,9 @@ describe('Toast', () => {
   it('announces its title and message', () => {
     render(<Toast title="Saved" message="Tom will see it." />);
 
-    expect(announceForAccessibility).toHaveBeenCalledWith(
+    expect(announceForAccessibilityWithOptions).toHaveBeenCalledWith(
       'Saved\nTom will see it.',
+      { queue: true },
     );
   });
 });

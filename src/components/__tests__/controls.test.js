@@ -52,9 +52,9 @@ describe('TextField', () => {
   it('announces its error', () => {
     render(<TextField label="Name" value="" error="Enter a name." />);
 
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-      'Enter a name.',
-    );
+    expect(
+      AccessibilityInfo.announceForAccessibilityWithOptions,
+    ).toHaveBeenLastCalledWith('Enter a name.', { queue: true });
   });
 
   it('forwards onBlur', () => {
@@ -102,6 +102,15 @@ describe('SwitchRow', () => {
     fireEvent.press(screen.getByText('Approve'));
 
     expect(onValueChange).toHaveBeenCalledWith(true);
+  });
+
+  it('names the switch with the prop that the native view reads', () => {
+    render(<SwitchRow title="Approve" value onValueChange={jest.fn()} />);
+
+    expect(screen.getByRole('switch')).toHaveProp(
+      'accessibilityLabel',
+      'Approve',
+    );
   });
 
   it('exposes the switch as its only control', () => {

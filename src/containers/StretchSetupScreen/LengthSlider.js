@@ -34,7 +34,8 @@ export function LengthSlider({ lengthDays, onChange }) {
         onIncrement={() => onChange(lengthDays + 1)}
       >
         <Slider
-          aria-label={t('sliderLabel')}
+          // The native slider ignores `aria-label`.
+          accessibilityLabel={t('sliderLabel')}
           aria-valuemin={MIN_STRETCH_LENGTH_DAYS}
           aria-valuemax={MAX_STRETCH_LENGTH_DAYS}
           aria-valuenow={lengthDays}

@@ -1,4 +1,4 @@
-import { usePreventRemove } from '@react-navigation/native';
+import { useIsFocused, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useDispatch } from 'react-redux';
 
@@ -10,6 +10,7 @@ import { useServices } from '../../utils/hooks/useServices';
 export function useVideoRecording(recorderRef, storyId) {
   const dispatch = useDispatch();
   const { crashReporter, display } = useServices();
+  const isFocused = useIsFocused();
   const [phase, setPhase] = useState('idle');
   const [elapsedSeconds, setElapsedSeconds] = useState(0);
   const isRecording = phase === 'recording';
@@ -36,6 +37,13 @@ export function useVideoRecording(recorderRef, storyId) {
 
   // Going back ends the recording and keeps it.
   usePreventRemove(isRecording, stopRecording);
+
+  // So does a link or a notification that opens a screen over the recorder.
+  useEffect(() => {
+    if (isRecording && !isFocused) {
+      recorderRef.current.stopRecording();
+    }
+  }, [isFocused, isRecording, recorderRef]);
 
   useEffect(() => {
     if (isRecording) {

@@ -20,10 +20,12 @@ import {
 import {
   enterText,
   findTab,
+  openTab,
   pressControl,
   reopenApp,
 } from '../../../testUtils/renderApp';
 import { selectStories } from '../../selectors/stories';
+import { durationsMs } from '../../theme';
 
 const EMPTY_COVERS_TITLE = 'Ask your goer for an invite code';
 
@@ -143,6 +145,29 @@ describe('an invite link', () => {
     await pressControl('Back');
 
     expect(await screen.findByText(EMPTY_COVERS_TITLE)).toBeOnTheScreen();
+  });
+
+  describe('over an open sheet', () => {
+    const querySheet = () =>
+      screen.queryByRole('button', { name: 'Cancel', hidden: true });
+
+    beforeEach(async () => {
+      const device = await renderAppWithInvite();
+      await openTab('Settings');
+      await pressControl('Sign out');
+      await openLink(device, INVITE_URL);
+      await act(() => jest.advanceTimersByTimeAsync(durationsMs.medium));
+    });
+
+    it('hides the sheet', () => {
+      expect(querySheet()).not.toBeOnTheScreen();
+    });
+
+    it('shows the sheet again after Back', async () => {
+      await pressControl('Back');
+
+      expect(querySheet()).toBeOnTheScreen();
+    });
   });
 
   it('costs one attempt when it arrives as the launch URL and as an event', async () => {

@@ -1,5 +1,16 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Platform } from 'react-native';
+
+function announceText(text) {
+  if (Platform.OS === 'ios') {
+    // Unless they are queued, VoiceOver speaks only the last of simultaneous announcements.
+    AccessibilityInfo.announceForAccessibilityWithOptions(text, {
+      queue: true,
+    });
+  } else {
+    AccessibilityInfo.announceForAccessibility(text);
+  }
+}
 
 /** Sends the non-empty `texts` to the screen reader on mount and whenever they change. */
 export function useAnnouncement(...texts) {
@@ -7,7 +18,7 @@ export function useAnnouncement(...texts) {
 
   useEffect(() => {
     if (announcement) {
-      AccessibilityInfo.announceForAccessibility(announcement);
+      announceText(announcement);
     }
   }, [announcement]);
 }

@@ -52,9 +52,11 @@ describe('the steps', () => {
   it('are announced to a screen reader', async () => {
     await pressControl('Next');
 
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
-      `Step 2 of 3\n${STORY.steps[1]}`,
-    );
+    expect(
+      AccessibilityInfo.announceForAccessibilityWithOptions,
+    ).toHaveBeenLastCalledWith(`Step 2 of 3\n${STORY.steps[1]}`, {
+      queue: true,
+    });
   });
 });
 

@@ -143,6 +143,7 @@ describe('the recorder', () => {
     }
     await chooseMediaSource('Record a video');
     await pressControl('Continue');
+    return services;
   }
 
   it('counts down from 60 seconds', async () => {
@@ -152,6 +153,16 @@ describe('the recorder', () => {
     await act(() => jest.advanceTimersByTimeAsync(3000));
 
     expect(screen.getByText('0:57 left')).toBeOnTheScreen();
+  });
+
+  it('stops and keeps the video when a link opens another screen', async () => {
+    const { draftFiles, links } = await openRecorder();
+    const saveFile = jest.spyOn(draftFiles, 'saveFile');
+    await pressControl('Start recording');
+
+    await act(async () => links.emitUrl('alongside://join#K7MQ4XRA'));
+
+    expect(saveFile).toHaveBeenCalledTimes(1);
   });
 
   it('explains a denied camera', async () => {
