@@ -13,7 +13,8 @@ export const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
   },
-  identity: { flexGrow: 1, flexShrink: 1 },
+  // With `flexShrink`, Yoga would ignore the basis of the only flexible child, and never wrap.
+  identity: { flexGrow: 1, maxWidth: '100%' },
   actions: {
     flexDirection: 'row',
     gap: spacing.xs,
