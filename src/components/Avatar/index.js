@@ -18,8 +18,17 @@ function selectBackgroundColor(name) {
   return avatarColors[codePointSum % avatarColors.length];
 }
 
-/** Decorative. The photo covers the initials once it loads. `name` is null for a deleted account. */
-export function Avatar({ name, mediaKey, size = sizes.avatar, style }) {
+/**
+ * Decorative. The photo covers the initials once it loads. `name` is null for a deleted account.
+ * A sender's photo needs `isMemoryOnly`, so that a goer's phone stores nothing that identifies them.
+ */
+export function Avatar({
+  name,
+  mediaKey,
+  size = sizes.avatar,
+  isMemoryOnly = false,
+  style,
+}) {
   const colors = useColors();
   const source = useMediaSource(mediaKey, 'card.jpg');
   const initials = getInitials(name ?? '');
@@ -49,7 +58,11 @@ export function Avatar({ name, mediaKey, size = sizes.avatar, style }) {
         <User color={colors.onAccent} size={size / 2} />
       )}
       {source && (
-        <DecorativeImage source={source} style={StyleSheet.absoluteFill} />
+        <DecorativeImage
+          source={source}
+          cachePolicy={isMemoryOnly ? 'memory' : 'memory-disk'}
+          style={StyleSheet.absoluteFill}
+        />
       )}
     </View>
   );

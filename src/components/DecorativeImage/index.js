@@ -23,7 +23,8 @@ export function DecorativeImage({ source, onError, style, ...imageProps }) {
           source={source}
           accessibilityLabel=""
           contentFit="cover"
-          cachePolicy="memory-disk"
+          // A string is the URI of a local file, which a copy in the disk cache would outlive.
+          cachePolicy={typeof source === 'string' ? 'memory' : 'memory-disk'}
           onError={handleError}
           style={StyleSheet.absoluteFill}
           {...imageProps}

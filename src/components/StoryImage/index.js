@@ -32,8 +32,6 @@ export function StoryImage({
         <DecorativeImage
           testID="story-photo"
           source={source}
-          // A cached copy of a local photo would outlive its discarded draft.
-          cachePolicy={localUri ? 'memory' : 'memory-disk'}
           transition={isMotionReduced ? 0 : durationsMs.short}
           onError={onError}
           style={StyleSheet.absoluteFill}

@@ -22,7 +22,7 @@ export function UncroppedMedia({ uri, isVideo }) {
           {...layoutProps}
         />
       ) : (
-        <DecorativeImage source={uri} cachePolicy="memory" {...layoutProps} />
+        <DecorativeImage source={uri} {...layoutProps} />
       )}
     </View>
   );
