@@ -29,3 +29,15 @@ export const { useActivityPagesInfiniteQuery, useMemberPagesInfiniteQuery } =
       ),
     }),
   });
+
+/** For a list's `onEndReached`, which would otherwise repeat a failed request without end. */
+export function fetchNextPageIfIdle(query) {
+  if (query.hasNextPage && !query.isFetching && !query.isError) {
+    query.fetchNextPage();
+  }
+}
+
+/** Returns the error of refetching the loaded pages, and not that of fetching the next page. */
+export function getRefetchError(query) {
+  return query.isError && !query.isFetchNextPageError ? query.error : undefined;
+}

@@ -6,8 +6,7 @@ import { VideoRecorderScreen } from '../containers/VideoRecorderScreen';
 
 import { LightStatusBarLayout } from './LightStatusBarLayout';
 import { ROUTES } from './routeNames';
-
-const MODAL_OPTIONS = { animation: 'slide_from_bottom' };
+import { MODAL_OPTIONS } from './screenOptions';
 
 function StarterSetRoute({ navigation }) {
   return (

@@ -5,9 +5,10 @@ import { MembersScreen } from '../containers/MembersScreen';
 
 import { LightStatusBarLayout } from './LightStatusBarLayout';
 import { ROUTES } from './routeNames';
+import { MODAL_OPTIONS } from './screenOptions';
 
 const MODAL_PROPS = {
-  options: { animation: 'slide_from_bottom' },
+  options: MODAL_OPTIONS,
   layout: LightStatusBarLayout,
 };
 

@@ -9,6 +9,7 @@ import { selectPendingInvite } from '../selectors/invites';
 import { LightStatusBarLayout } from './LightStatusBarLayout';
 import { returnToTab } from './returnToTab';
 import { ROUTES } from './routeNames';
+import { MODAL_OPTIONS } from './screenOptions';
 
 function JoinRoute({ navigation, route }) {
   const dispatch = useDispatch();
@@ -47,7 +48,7 @@ export const joinScreens = [
   {
     name: ROUTES.scanner,
     component: ScannerRoute,
-    options: { animation: 'slide_from_bottom' },
+    options: MODAL_OPTIONS,
     layout: LightStatusBarLayout,
   },
 ];

@@ -16,8 +16,7 @@ import {
 
 import { LightStatusBarLayout } from './LightStatusBarLayout';
 import { ROUTES } from './routeNames';
-
-const MODAL_OPTIONS = { animation: 'slide_from_bottom' };
+import { MODAL_OPTIONS } from './screenOptions';
 
 /** Returns a function that opens a team's active stretch, or the set-up if it has none. */
 export function useOpenStretch(navigation) {

@@ -7,6 +7,7 @@ import { TeamHomeScreen } from '../containers/TeamHomeScreen';
 import { LightStatusBarLayout } from './LightStatusBarLayout';
 import { returnToTab } from './returnToTab';
 import { ROUTES } from './routeNames';
+import { MODAL_OPTIONS } from './screenOptions';
 
 function CreateTeamRoute({ navigation }) {
   function openStarterSet() {
@@ -91,7 +92,7 @@ export const teamScreens = [
   {
     name: ROUTES.storyFilter,
     component: StoryFilterRoute,
-    options: { animation: 'slide_from_bottom' },
+    options: MODAL_OPTIONS,
   },
   { name: ROUTES.senderHistory, component: SenderHistoryRoute },
 ];

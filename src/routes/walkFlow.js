@@ -14,10 +14,11 @@ import {
 import { LightStatusBarLayout } from './LightStatusBarLayout';
 import { returnToTab } from './returnToTab';
 import { ROUTES } from './routeNames';
+import { MODAL_OPTIONS } from './screenOptions';
 import { useOpenStretch } from './stretchFlow';
 
 const WALK_SCREEN_PROPS = {
-  options: { animation: 'slide_from_bottom' },
+  options: MODAL_OPTIONS,
   layout: LightStatusBarLayout,
 };
 

@@ -1,7 +1,5 @@
-import { isTeamReadable } from '../domain/teams';
-
 import { selectAreStoriesLoaded, selectStory } from './stories';
-import { selectTeam } from './teams';
+import { selectReadableTeam } from './teams';
 
 /** Null before the first read. */
 export const selectNotificationSettings = (state) =>
@@ -32,8 +30,7 @@ export const selectIsMessageShown = (state, messageId) =>
 
 /** True if the store holds what a tap opens: the story, or without `storyId` the team's stories. */
 export function selectIsWalkCached(state, { teamId, storyId }) {
-  const team = selectTeam(state, teamId);
-  if (!team || !isTeamReadable(team)) {
+  if (!selectReadableTeam(state, teamId)) {
     return false;
   }
   return storyId

@@ -1,5 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { isTeamReadable } from '../domain/teams';
+
 import { selectProfile } from './session';
 
 export const selectTeams = (state) => state.teams.items;
@@ -8,6 +10,12 @@ export const selectAreTeamsLoaded = (state) => state.teams.isLoaded;
 
 export const selectTeam = (state, teamId) =>
   selectTeams(state).find((team) => team.id === teamId);
+
+/** Null unless the user can read the team's content. */
+export function selectReadableTeam(state, teamId) {
+  const team = selectTeam(state, teamId);
+  return team && isTeamReadable(team) ? team : null;
+}
 
 export const selectGoerTeam = (state) =>
   selectTeams(state).find((team) => team.role === 'goer');

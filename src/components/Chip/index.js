@@ -10,7 +10,6 @@ export function Chip({
   label,
   isSelected = false,
   numberOfLines,
-  style,
   ...pressableProps
 }) {
   const styles = useStyles();
@@ -20,7 +19,7 @@ export function Chip({
       role="radio"
       aria-label={label}
       aria-checked={isSelected}
-      style={[styles.touchTarget, style]}
+      style={styles.touchTarget}
       {...pressableProps}
     >
       <View style={[styles.pill, isSelected && styles.selected]}>

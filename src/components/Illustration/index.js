@@ -20,15 +20,16 @@ const SOURCES = {
   reminder,
   story,
 };
-const MAX_DEFAULT_SIZE = 184;
+const MAX_DIAMETER = 184;
 const WINDOW_HEIGHT_RATIO = 0.21;
 
-/** A round illustration. Without `size`, it shrinks in a short window to leave room for text. */
-export function Illustration({ name, size }) {
+/** A round illustration. It shrinks in a short window to leave room for text. */
+export function Illustration({ name }) {
   const { height } = useWindowDimensions();
-  const diameter =
-    size ??
-    Math.min(MAX_DEFAULT_SIZE, Math.round(height * WINDOW_HEIGHT_RATIO));
+  const diameter = Math.min(
+    MAX_DIAMETER,
+    Math.round(height * WINDOW_HEIGHT_RATIO),
+  );
 
   return (
     <DecorativeImage

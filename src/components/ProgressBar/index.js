@@ -6,7 +6,7 @@ import { useAnimatedProgress } from '../../utils/hooks/useAnimatedProgress';
 import { useStyles } from './styles';
 
 /** `progress` is a fraction from 0 to 1, and `label` is the accessible name. */
-export function ProgressBar({ progress, label, style }) {
+export function ProgressBar({ progress, label }) {
   const styles = useStyles();
   // 0 / 0, as before an upload's size is known, is NaN.
   const percentage = Math.round(clamp(progress || 0, 0, 1) * 100);
@@ -23,7 +23,7 @@ export function ProgressBar({ progress, label, style }) {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percentage}
-      style={[styles.track, style]}
+      style={styles.track}
     >
       <Animated.View style={[styles.fill, fillStyle]} />
     </View>

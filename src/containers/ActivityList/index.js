@@ -1,7 +1,9 @@
 import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { SectionList, View } from 'react-native';
 import { useSelector } from 'react-redux';
 
+import { fetchNextPageIfIdle, getRefetchError } from '../../api/pagedEndpoints';
 import { ActivityRow } from '../../components/ActivityRow';
 import { GroupedListItem } from '../../components/GroupedListItem';
 import { listContentStyle } from '../../components/Screen';
@@ -10,15 +12,16 @@ import { groupActivityByDate } from '../../domain/activity';
 import { selectTimeZone } from '../../selectors/device';
 import { useDateFormat } from '../../utils/hooks/useDateFormat';
 import { useRefreshControl } from '../../utils/hooks/useRefreshControl';
+import { NextPageFooter } from '../NextPageFooter';
 import { NoteMenu } from '../NoteMenu';
 import { StaleDataBanner } from '../StaleDataBanner';
 
 import { FirstPageState } from './FirstPageState';
-import { NextPageFooter } from './NextPageFooter';
 import { styles } from './styles';
 
 /** The prayers of a `useActivity` query, grouped by day. `emptyState` shows when it has none. */
 export function ActivityList({ query, header, emptyState, onOpenSender }) {
+  const { t } = useTranslation('activity');
   const timeZone = useSelector(selectTimeZone);
   const refreshControl = useRefreshControl();
   const { formatInstantTime, formatRelativeDate } = useDateFormat();
@@ -28,13 +31,6 @@ export function ActivityList({ query, header, emptyState, onOpenSender }) {
     () => groupActivityByDate(items ?? [], timeZone),
     [items, timeZone],
   );
-  const hasRefetchFailed = query.isError && !query.isFetchNextPageError;
-
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetching && !query.isError) {
-      query.fetchNextPage();
-    }
-  }
 
   function handleScroll({ nativeEvent }) {
     if (nativeEvent.contentOffset.y <= 0) {
@@ -67,20 +63,20 @@ export function ActivityList({ query, header, emptyState, onOpenSender }) {
         ListHeaderComponent={
           <View style={styles.header}>
             {header}
-            {items && (
-              <StaleDataBanner
-                error={hasRefetchFailed ? query.error : undefined}
-              />
-            )}
+            {items && <StaleDataBanner error={getRefetchError(query)} />}
           </View>
         }
         ListEmptyComponent={
           items ? emptyState : <FirstPageState query={query} />
         }
         ListFooterComponent={
-          query.hasNextPage ? <NextPageFooter query={query} /> : null
+          <NextPageFooter
+            query={query}
+            label={t('nextPage')}
+            errorTitle={t('nextPageError')}
+          />
         }
-        onEndReached={loadNextPage}
+        onEndReached={() => fetchNextPageIfIdle(query)}
         onScroll={handleScroll}
         refreshControl={refreshControl}
         stickySectionHeadersEnabled={false}

@@ -8,12 +8,11 @@ import { createTeam } from '../../actions/ownTeam';
 import { getErrorMessage } from '../../api/errors';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { DisplayNameField } from '../../components/DisplayNameField';
 import { FlowMessage } from '../../components/FlowMessage';
 import { NavigationHeader } from '../../components/NavigationHeader';
 import { Screen } from '../../components/Screen';
 import { TeamNameField } from '../../components/TeamNameField';
-import { TextField } from '../../components/TextField';
-import { MAX_DISPLAY_NAME_LENGTH } from '../../domain/limits';
 import { isDisplayNameValid, isTeamNameValid } from '../../domain/names';
 import { selectProfile } from '../../selectors/session';
 import { useExclusiveCallback } from '../../utils/hooks/useExclusiveCallback';
@@ -30,7 +29,6 @@ export function CreateTeamScreen({ onCreated, onBack }) {
   const [displayName, setDisplayName] = useState(savedDisplayName);
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [isCreated, setIsCreated] = useState(false);
-  const hasDisplayNameError = isSubmitted && !isDisplayNameValid(displayName);
 
   const submitForm = useExclusiveCallback(async () => {
     setIsSubmitted(true);
@@ -77,20 +75,16 @@ export function CreateTeamScreen({ onCreated, onBack }) {
         onChangeText={setName}
         onSubmitEditing={() => displayNameInputRef.current.focus()}
       />
-      <TextField
+      <DisplayNameField
         ref={displayNameInputRef}
-        label={t('displayNameLabel')}
         value={displayName}
-        maxLength={MAX_DISPLAY_NAME_LENGTH}
         hint={
           savedDisplayName ? t('sharedDisplayNameHint') : t('displayNameHint')
         }
-        error={hasDisplayNameError ? t('displayNameRequired') : undefined}
+        isSubmitted={isSubmitted}
+        missingMessage={t('displayNameRequired')}
         readOnly={isPending}
-        autoCapitalize="words"
         autoComplete="nickname"
-        autoCorrect={false}
-        enterKeyHint="done"
         onChangeText={setDisplayName}
       />
       <DiscardGuard

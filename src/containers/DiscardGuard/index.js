@@ -9,26 +9,26 @@ import { useDeferredClose } from '../../utils/hooks/useDeferredClose';
 /** Asks before the screen closes with `hasChanges`, and closes it once `isSaved`. */
 export function DiscardGuard({ message, hasChanges, isSaved, onClose }) {
   const { t } = useTranslation('discardGuard');
-  const [isAsking, setIsAsking] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [isDiscarded, setIsDiscarded] = useState(false);
   const shouldClose = isSaved || isDiscarded;
 
   usePreventRemove(hasChanges && !shouldClose, () => {
     Keyboard.dismiss();
-    setIsAsking(true);
+    setIsSheetOpen(true);
   });
   useDeferredClose(shouldClose, onClose);
 
   return (
     <ConfirmationSheet
-      isOpen={isAsking && !shouldClose}
+      isOpen={isSheetOpen && !shouldClose}
       title={t('title')}
       message={message}
       confirmLabel={t('confirm')}
       cancelLabel={t('cancel')}
       isDestructive
       onConfirm={() => setIsDiscarded(true)}
-      onClose={() => setIsAsking(false)}
+      onClose={() => setIsSheetOpen(false)}
     />
   );
 }

@@ -15,7 +15,7 @@ import { selectGoerTeam } from '../../selectors/teams';
 import { InviteSkeleton } from './InviteSkeleton';
 
 /**
- * Loads the goer's invite and renders `children({ team, invite, refreshError, refetch })`. Until
+ * Loads the goer's invite and renders `children({ team, invite, refreshError })`. Until
  * then it renders the loading, offline, error or blocked screen under `header`.
  */
 export function InviteGate({ header, onOpenStarterSet, children }) {
@@ -48,7 +48,7 @@ export function InviteGate({ header, onOpenStarterSet, children }) {
     );
   }
   if (invite) {
-    return children({ team, invite, refreshError: error, refetch });
+    return children({ team, invite, refreshError: error });
   }
 
   const hasFailed = Boolean(error) && !isFetching;

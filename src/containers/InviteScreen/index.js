@@ -12,12 +12,12 @@ import { SectionHeading } from '../../components/SectionHeading';
 import { SwitchRow } from '../../components/SwitchRow';
 import { Text } from '../../components/Text';
 import { ToneProvider } from '../../components/ToneProvider';
+import { ConnectionBanner } from '../ConnectionBanner';
 import { InviteGate } from '../InviteGate';
 import { InviteLimitBanner } from '../InviteLimitBanner';
 
 import { AccessSettings } from './AccessSettings';
 import { CodeCard } from './CodeCard';
-import { ConnectionBanner } from './ConnectionBanner';
 import { MemberSummary } from './MemberSummary';
 import { RegenerateButton } from './RegenerateButton';
 import { ShareMessageButton } from './ShareMessageButton';
@@ -37,7 +37,7 @@ export function InviteScreen({
 
   return (
     <InviteGate header={header} onOpenStarterSet={onOpenStarterSet}>
-      {({ team, invite, refreshError, refetch }) => (
+      {({ team, invite, refreshError }) => (
         <Screen
           tone="flow"
           header={header}
@@ -51,7 +51,13 @@ export function InviteScreen({
             />
           }
         >
-          <ConnectionBanner error={refreshError} onRetry={refetch} />
+          <ConnectionBanner
+            offlineTitle={t('offlineTitle')}
+            offlineMessage={t('offlineMessage')}
+            error={refreshError}
+            errorTitle={t('staleTitle')}
+            errorVariant="error"
+          />
           <ToneProvider tone="light">
             <InviteLimitBanner
               teamId={team.id}

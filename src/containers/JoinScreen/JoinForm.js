@@ -7,9 +7,8 @@ import { useDispatch, useSelector } from 'react-redux';
 import { getErrorCode, getErrorMessage } from '../../api/errors';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { TextField } from '../../components/TextField';
-import { MAX_DISPLAY_NAME_LENGTH } from '../../domain/limits';
-import { countCharacters } from '../../domain/text';
+import { DisplayNameField } from '../../components/DisplayNameField';
+import { isDisplayNameValid } from '../../domain/names';
 import { toastShown } from '../../reducers/toast';
 import { selectIsOnline } from '../../selectors/device';
 import { selectProfile } from '../../selectors/session';
@@ -36,12 +35,10 @@ export function JoinForm({
     getErrorCode(redemption.error) === 'display_name_required';
   const hasNameField =
     !profile?.displayName || isNameRefused || displayName !== '';
-  const nameLength = countCharacters(displayName);
-  const isNameValid = nameLength > 0 && nameLength <= MAX_DISPLAY_NAME_LENGTH;
 
   const joinTeam = useExclusiveCallback(async () => {
     setIsSubmitted(true);
-    if (hasNameField && !isNameValid) {
+    if (hasNameField && !isDisplayNameValid(displayName)) {
       nameInputRef.current.focus();
       return;
     }
@@ -83,21 +80,13 @@ export function JoinForm({
         />
       )}
       {hasNameField && (
-        <TextField
+        <DisplayNameField
           ref={nameInputRef}
-          label={t('nameLabel')}
           value={displayName}
-          maxLength={MAX_DISPLAY_NAME_LENGTH}
           hint={t('nameHint')}
-          error={
-            isSubmitted && nameLength === 0
-              ? t('errors:display_name_required')
-              : undefined
-          }
-          autoCapitalize="words"
-          autoComplete="name"
-          autoCorrect={false}
-          returnKeyType="go"
+          isSubmitted={isSubmitted}
+          missingMessage={t('errors:display_name_required')}
+          enterKeyHint="go"
           onChangeText={onChangeDisplayName}
           onSubmitEditing={joinTeam}
         />

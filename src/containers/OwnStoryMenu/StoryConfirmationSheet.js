@@ -1,16 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 
 import { saveStory } from '../../actions/storySubmission';
 import { callEndpoint } from '../../api/callEndpoint';
-import { getErrorMessage } from '../../api/errors';
 import { api } from '../../api/generated/endpoints';
 import { Banner } from '../../components/Banner';
-import { ConfirmationSheet } from '../../components/ConfirmationSheet';
 import { storyDraftRemoved } from '../../reducers/storyDrafts';
-import { toastShown } from '../../reducers/toast';
 import { selectOwnPublishedCount } from '../../selectors/ownStories';
-import { useRequest } from '../../utils/hooks/useRequest';
+import { RequestSheet } from '../RequestSheet';
 
 const ACTION_CREATORS_BY_OPERATION = {
   publish: (draft) => saveStory(draft, 'published'),
@@ -22,42 +19,26 @@ const ACTION_CREATORS_BY_OPERATION = {
 /** `confirmation` is `{ operation, draft, title, isPublished }`, or null to close the sheet. */
 export function StoryConfirmationSheet({ confirmation, onClose }) {
   const { t } = useTranslation('ownStories');
-  const dispatch = useDispatch();
   const publishedCount = useSelector(selectOwnPublishedCount);
-  const request = useRequest();
   const { operation, draft, title, isPublished } = confirmation ?? {};
   const texts = operation
     ? t(`confirmations.${operation}`, { title, returnObjects: true })
     : {};
 
-  function closeSheet() {
-    request.clearError();
-    onClose();
-  }
-
-  async function runOperation() {
-    const action = ACTION_CREATORS_BY_OPERATION[operation](draft);
-    if (await request.sendRequest(action)) {
-      dispatch(toastShown({ title: texts.toast }));
-      closeSheet();
-    }
-  }
-
   return (
-    <ConfirmationSheet
+    <RequestSheet
       isOpen={Boolean(confirmation)}
       title={texts.title}
       message={texts.message}
       confirmLabel={texts.confirmLabel}
       isDestructive={operation === 'delete' || operation === 'discard'}
-      isBusy={request.isPending}
-      error={getErrorMessage(request.error)}
-      onConfirm={runOperation}
-      onClose={closeSheet}
+      createRequest={() => ACTION_CREATORS_BY_OPERATION[operation](draft)}
+      toast={{ title: texts.toast }}
+      onClose={onClose}
     >
       {isPublished && publishedCount === 1 && (
         <Banner variant="warning" message={t('lastPublishedWarning')} />
       )}
-    </ConfirmationSheet>
+    </RequestSheet>
   );
 }

@@ -22,7 +22,7 @@ import { useStyles } from './styles';
  * Removes `member` and, if the goer chooses, regenerates the code. When only the second request
  * fails, the sheet stays open to retry it.
  */
-export function RemoveMemberSheet({ isOpen, member, onClose, onRemoved }) {
+export function RemoveMemberSheet({ isOpen, member, onClose }) {
   const { t } = useTranslation('removeMemberSheet');
   const styles = useStyles();
   const dispatch = useDispatch();
@@ -46,7 +46,6 @@ export function RemoveMemberSheet({ isOpen, member, onClose, onRemoved }) {
       toastShown({ title: t('toast', { name }), message: toastMessage }),
     );
     closeSheet();
-    onRemoved?.();
   }
 
   async function regenerateCode() {

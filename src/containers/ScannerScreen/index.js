@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import { Screen } from '../../components/Screen';
+import { useDevicePermission } from '../../utils/hooks/useDevicePermission';
 import { useServices } from '../../utils/hooks/useServices';
-import { useDevicePermission } from '../VideoRecorderScreen/useDevicePermission';
 
 import { ManualEntry } from './ManualEntry';
 import { PermissionPrompt } from './PermissionPrompt';

@@ -1,13 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useSelector } from 'react-redux';
 
 import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
-import { getLocalDate } from '../../domain/calendarDates';
-import { selectTimeZone } from '../../selectors/device';
 import { radii, textPresets } from '../../theme';
 import { useDateFormat } from '../../utils/hooks/useDateFormat';
 
@@ -35,17 +32,15 @@ export function SenderProfile({
   member: { avatarKey, displayName, joinedAt, status },
 }) {
   const { t } = useTranslation('senderHistory');
-  const { formatDate } = useDateFormat();
-  const joinDate = getLocalDate(
-    Date.parse(joinedAt),
-    useSelector(selectTimeZone),
-  );
+  const { formatDate, getInstantDate } = useDateFormat();
+  const joinDate = getInstantDate(joinedAt);
 
   return (
     <View style={styles.profile}>
       <Avatar
         name={displayName}
         mediaKey={avatarKey}
+        isMemoryOnly
         size={AVATAR_SIZE}
         style={styles.avatar}
       />

@@ -1,4 +1,3 @@
-import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
@@ -8,7 +7,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { GroupedListItem } from '../../components/GroupedListItem';
 import { NavigationHeader } from '../../components/NavigationHeader';
 import { listContentStyle, Screen } from '../../components/Screen';
-import { TextField } from '../../components/TextField';
+import { SearchField } from '../../components/SearchField';
 import { filterStoriesByTitle } from '../../domain/storySearch';
 import { selectOwnPublishedStories } from '../../selectors/publishedStories';
 
@@ -46,15 +45,9 @@ export function StoryFilterScreen({ storyId, onSelect, onClose }) {
           </GroupedListItem>
         )}
         ListHeaderComponent={
-          <TextField
+          <SearchField
             label={t('search')}
-            placeholder={t('search')}
-            isLabelHidden
-            icon={Search}
             value={searchText}
-            autoCorrect={false}
-            clearButtonMode="while-editing"
-            enterKeyHint="search"
             onChangeText={setSearchText}
             style={styles.searchField}
           />

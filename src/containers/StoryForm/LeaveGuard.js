@@ -18,13 +18,13 @@ export function LeaveGuard({ form: { draft, submission }, onClose }) {
   const hasUnsavedEdits = useSelector((state) =>
     selectHasUnsavedEdits(state, draft.id),
   );
-  const [isAsking, setIsAsking] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [isAnswered, setIsAnswered] = useState(false);
   const shouldClose = isAnswered || submission.phase === 'saved';
 
   usePreventRemove(hasUnsavedEdits && !shouldClose, () => {
     Keyboard.dismiss();
-    setIsAsking(true);
+    setIsSheetOpen(true);
   });
   useDeferredClose(shouldClose, onClose);
 
@@ -41,7 +41,7 @@ export function LeaveGuard({ form: { draft, submission }, onClose }) {
   return (
     <ActionSheet
       // A save request cannot be recalled, so the question waits for its result.
-      isOpen={isAsking && !shouldClose && submission.phase !== 'saving'}
+      isOpen={isSheetOpen && !shouldClose && submission.phase !== 'saving'}
       title={t('title')}
       actions={[
         {
@@ -57,7 +57,7 @@ export function LeaveGuard({ form: { draft, submission }, onClose }) {
           onPress: discardEdits,
         },
       ]}
-      onClose={() => setIsAsking(false)}
+      onClose={() => setIsSheetOpen(false)}
     />
   );
 }

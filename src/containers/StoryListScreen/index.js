@@ -9,9 +9,8 @@ import { PageHeading } from '../../components/PageHeading';
 import { listContentStyle, Screen } from '../../components/Screen';
 import { SectionHeading } from '../../components/SectionHeading';
 import { groupStoriesByKind } from '../../domain/storySelection';
-import { isTeamReadable } from '../../domain/teams';
 import { selectTeamStories } from '../../selectors/stories';
-import { selectTeam } from '../../selectors/teams';
+import { selectReadableTeam } from '../../selectors/teams';
 import { useDeferredClose } from '../../utils/hooks/useDeferredClose';
 import { useRefreshControl } from '../../utils/hooks/useRefreshControl';
 
@@ -26,12 +25,11 @@ function buildSections(stories) {
 export function StoryListScreen({ teamId, onOpenStory, onBack }) {
   const { t } = useTranslation('storyList');
   const refreshControl = useRefreshControl();
-  const team = useSelector((state) => selectTeam(state, teamId));
+  const team = useSelector((state) => selectReadableTeam(state, teamId));
   const stories = useSelector((state) => selectTeamStories(state, teamId));
-  const isReadable = Boolean(team) && isTeamReadable(team);
-  useDeferredClose(!isReadable, onBack);
+  useDeferredClose(!team, onBack);
 
-  if (!isReadable) {
+  if (!team) {
     return null;
   }
   const { name, goerName } = team;

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
 import { Badge } from '../../components/Badge';
+import { NoteField } from '../../components/NoteField';
 import { selectGoerTeam } from '../../selectors/teams';
 import { useDeferredClose } from '../../utils/hooks/useDeferredClose';
 import { StoryWalk } from '../StoryWalk';
-import { NoteField } from '../StoryWalk/NoteField';
 
 /** Shows the goer's `story`, saved or not, as a sender sees it. It records nothing. */
 export function StoryPreviewScreen({ story, localMedia, onClose }) {

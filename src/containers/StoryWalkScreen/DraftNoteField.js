@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { Banner } from '../../components/Banner';
+import { NoteField } from '../../components/NoteField';
 import { noteDraftEdited } from '../../reducers/noteDrafts';
 import { selectNoteDraft } from '../../selectors/noteDrafts';
-import { NoteField } from '../StoryWalk/NoteField';
 
 import { styles } from './styles';
 

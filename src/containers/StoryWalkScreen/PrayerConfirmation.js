@@ -24,8 +24,8 @@ export function PrayerConfirmation({ onFinished }) {
   const reportFinished = useEffectEvent(onFinished);
 
   useEffect(() => {
-    const timer = setTimeout(() => reportFinished(), durationMs);
-    return () => clearTimeout(timer);
+    const timeoutId = setTimeout(() => reportFinished(), durationMs);
+    return () => clearTimeout(timeoutId);
   }, [durationMs]);
 
   return (

@@ -8,7 +8,6 @@ import { snoozeReminder } from '../../actions/stretches';
 import { ActionSheet } from '../../components/ActionSheet';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { getLocalDate } from '../../domain/calendarDates';
 import { useDateFormat } from '../../utils/hooks/useDateFormat';
 import { useStretchFormat } from '../../utils/hooks/useStretchFormat';
 
@@ -17,14 +16,14 @@ const ICONS_BY_OPTION = { oneHour: AlarmClock, tomorrow: Sunrise };
 export function SnoozeButton({ summary, isDisabled }) {
   const { t } = useTranslation('stretch');
   const dispatch = useDispatch();
-  const { formatDate, formatInstantTime } = useDateFormat();
+  const { formatDate, formatInstantTime, getInstantDate } = useDateFormat();
   const { formatReminder } = useStretchFormat();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { stretch, snoozeOptions, prayedDayCount, plannedDayCount } = summary;
   const unplannedOption = snoozeOptions.find((entry) => !entry.isPlannedDate);
 
   const formatWeekday = (timestamp) =>
-    formatDate(getLocalDate(timestamp, stretch.timezone), 'weekday');
+    formatDate(getInstantDate(timestamp), 'weekday');
 
   const buildAction = ({ option, timestamp }) => ({
     icon: ICONS_BY_OPTION[option],

@@ -22,11 +22,11 @@ export function ToastHost({ tabBarHeight }) {
 
   useEffect(() => {
     if (content) {
-      const timer = setTimeout(
+      const timeoutId = setTimeout(
         () => dispatch(toastDismissed()),
         TOAST_DURATION_MS,
       );
-      return () => clearTimeout(timer);
+      return () => clearTimeout(timeoutId);
     }
   }, [content, dispatch]);
 

@@ -5,9 +5,9 @@ import { Button } from '../../components/Button';
 import { FlowMessage } from '../../components/FlowMessage';
 import { NavigationHeader } from '../../components/NavigationHeader';
 import { Screen } from '../../components/Screen';
+import { useDevicePermission } from '../../utils/hooks/useDevicePermission';
 import { useServices } from '../../utils/hooks/useServices';
 
-import { useDevicePermission } from './useDevicePermission';
 import { Viewfinder } from './Viewfinder';
 
 /** @param {{ reason: 'undetermined' | 'denied' | 'unavailable' }} props */

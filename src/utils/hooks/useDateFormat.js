@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { countDaysBetween } from '../../domain/calendarDates';
+import { countDaysBetween, getLocalDate } from '../../domain/calendarDates';
 import {
   selectTimeZone,
   selectToday,
@@ -12,7 +12,10 @@ import {
 
 const DAY_KEYS_BY_OFFSET = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
 
-/** Formatters for the phone's zone and clock style. A `date` is YYYY-MM-DD, and a `time` HH:mm. */
+/**
+ * Formatters for the phone's zone and clock style. A `date` is YYYY-MM-DD, a `time` is HH:mm, and
+ * an `instant` is an ISO string or epoch milliseconds.
+ */
 export function useDateFormat() {
   const { t } = useTranslation('common', { keyPrefix: 'dates' });
   const timeZone = useSelector(selectTimeZone);
@@ -24,14 +27,19 @@ export function useDateFormat() {
     const formatDate = (date, patternName) =>
       moment.utc(date).format(t(`patterns.${patternName}`));
 
+    const isThisYear = (date) =>
+      moment.utc(date).isSame(moment.utc(today), 'year');
+
     return {
+      getInstantDate: (instant) =>
+        getLocalDate(new Date(instant).getTime(), timeZone),
+      isThisYear,
       formatDate,
       formatRelativeDate(date) {
         const dayKey = DAY_KEYS_BY_OFFSET[countDaysBetween(today, date)];
-        const isThisYear = moment.utc(date).isSame(moment.utc(today), 'year');
         return dayKey
           ? t(dayKey)
-          : formatDate(date, isThisYear ? 'full' : 'withYear');
+          : formatDate(date, isThisYear(date) ? 'full' : 'withYear');
       },
       formatTime: (time) => moment.utc(time, 'HH:mm').format(timePattern),
       formatInstantTime: (instant) =>

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
 
-import { countDaysBetween, getLocalDate } from '../../domain/calendarDates';
-import { selectTimeZone, selectToday } from '../../selectors/device';
+import { countDaysBetween } from '../../domain/calendarDates';
+import { selectToday } from '../../selectors/device';
 
 import { useDateFormat } from './useDateFormat';
 
@@ -22,9 +22,8 @@ function getDistanceKey(offsetDays) {
 /** Formatters that phrase a stretch's upcoming dates relative to today. */
 export function useStretchFormat() {
   const { t } = useTranslation('stretchDates');
-  const { formatDate, formatInstantTime } = useDateFormat();
+  const { formatDate, formatInstantTime, getInstantDate } = useDateFormat();
   const today = useSelector(selectToday);
-  const timeZone = useSelector(selectTimeZone);
 
   const formatPhrase = (phraseKey, date, time) =>
     t(`${phraseKey}.${getDistanceKey(countDaysBetween(today, date))}`, {
@@ -38,10 +37,10 @@ export function useStretchFormat() {
     formatReminder: (timestamp) =>
       formatPhrase(
         'reminder',
-        getLocalDate(timestamp, timeZone),
+        getInstantDate(timestamp),
         formatInstantTime(timestamp),
       ),
     formatFirstReminder: (timestamp) =>
-      formatPhrase('firstReminder', getLocalDate(timestamp, timeZone)),
+      formatPhrase('firstReminder', getInstantDate(timestamp)),
   };
 }

@@ -80,6 +80,7 @@ describe('the name field', () => {
 
   it.each([
     ['blank', '  ', /^Add your name/],
+    ['invisible', '\u200B', /^Add your name/],
     ['too long', 'R'.repeat(41), /Remove 1 character/],
   ])(
     'refuses a name that is %s',

@@ -14,6 +14,7 @@ export const common = {
   tooLong_other: 'This is too long. Remove {{count}} characters.',
   account: 'Account',
   appName: 'Alongside',
+  displayName: 'Your name',
   signInAgain: 'Sign in again',
   tabs: {
     Covers: 'Covers',

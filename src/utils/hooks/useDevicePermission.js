@@ -2,7 +2,8 @@ import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 
 import { selectIsForeground } from '../../selectors/device';
-import { useServices } from '../../utils/hooks/useServices';
+
+import { useServices } from './useServices';
 
 /**
  * `status` is null until the first read. It is read again on return from the system settings.

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { TextField } from '../../components/TextField';
 import { MAX_NOTE_LENGTH } from '../../domain/limits';
+import { TextField } from '../TextField';
 
 export function NoteField({ goerName, ...fieldProps }) {
   const { t } = useTranslation('storyWalk');

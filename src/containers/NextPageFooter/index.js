@@ -8,23 +8,27 @@ import { Button } from '../../components/Button';
 import { styles } from './styles';
 
 /** The button serves a list whose end was reached during a refetch, when no page can be added. */
-export function NextPageFooter({ query }) {
-  const { t } = useTranslation('activity');
+export function NextPageFooter({ query, label, errorTitle }) {
+  const { t } = useTranslation();
+
+  if (!query.currentData || !query.hasNextPage) {
+    return null;
+  }
 
   return (
     <View style={styles.footer}>
       {query.isFetchNextPageError ? (
         <Banner
           variant="error"
-          title={t('nextPageError')}
+          title={errorTitle}
           message={getErrorMessage(query.error)}
-          actionLabel={t('common:retry')}
+          actionLabel={t('retry')}
           onAction={query.fetchNextPage}
         />
       ) : (
         <Button
           variant="text"
-          label={t('nextPage')}
+          label={label}
           isBusy={query.isFetching}
           onPress={query.fetchNextPage}
         />
