@@ -1,6 +1,6 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { Mutex } from 'async-mutex';
-import { persistStore } from 'redux-persist';
+import { FLUSH, persistStore } from 'redux-persist';
 
 import { addBackgroundTaskListeners } from './actions/backgroundTask';
 import { addCacheListeners } from './actions/cache';
@@ -18,6 +18,7 @@ import { addSyncListeners } from './actions/sync';
 import { api } from './api/generated/endpoints';
 import { createSliceStorage } from './createSliceStorage';
 import { createRootReducer } from './reducers/createRootReducer';
+import { selectIsForeground } from './selectors/device';
 
 const LISTENER_GROUPS = [
   addBackgroundTaskListeners,
@@ -78,6 +79,12 @@ export function createAppStore(services) {
   let persistor;
   const rehydration = new Promise((resolve) => {
     persistor = persistStore(store, null, resolve);
+  });
+  // redux-persist writes on a timer, and Android suspends timers in the background.
+  listeners.startListening({
+    predicate: (action, state) =>
+      action.type !== FLUSH && !selectIsForeground(state),
+    effect: extra.flushPersistedState,
   });
   return { store, rehydration };
 }
