@@ -3,6 +3,7 @@ const path = require('node:path');
 const { version } = require('./package.json');
 const { findFirebaseFiles } = require('./plugins/findFirebaseFiles');
 const { readBuildSettings } = require('./plugins/readBuildSettings');
+const { withMainActivitySetup } = require('./plugins/withMainActivitySetup');
 const { withNotificationIcon } = require('./plugins/withNotificationIcon');
 
 const BACKGROUND_COLOR = '#0B5A73';
@@ -118,6 +119,7 @@ module.exports = {
       },
     ],
     [withNotificationIcon, { image: './assets/images/notification-icon.png' }],
+    withMainActivitySetup,
     ...(firebaseFiles
       ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics']
       : []),

@@ -23,6 +23,8 @@ const CONFIGURATION_PATHS = [
 const PREBUILD_TIMEOUT_MS = 180_000;
 
 const MANIFEST = 'android/app/src/main/AndroidManifest.xml';
+const MAIN_ACTIVITY =
+  'android/app/src/main/java/org/example/prayer/MainActivity.kt';
 const APP_GRADLE = 'android/app/build.gradle';
 const INFO_PLIST = 'ios/Alongside/Info.plist';
 const ENTITLEMENTS = 'ios/Alongside/Alongside.entitlements';
@@ -106,6 +108,16 @@ describe('a release build with the Firebase files', () => {
 
   it.each([
     ['uses APP_ID', APP_GRADLE, "applicationId 'org.example.prayer'"],
+    [
+      'disables the recent apps screenshot',
+      MAIN_ACTIVITY,
+      'setRecentsScreenshotEnabled(false)',
+    ],
+    [
+      'drops the link of a restored task',
+      MAIN_ACTIVITY,
+      'intent.setData(null)',
+    ],
     ['disables Android backup', MANIFEST, 'allowBackup="false"'],
     ['forbids cleartext on Android', MANIFEST, 'usesCleartextTraffic="false"'],
     [

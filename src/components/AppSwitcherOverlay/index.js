@@ -10,7 +10,7 @@ const ICON_SIZE = 96;
 /**
  * Keeps names and notes out of the snapshot that iOS stores for the app switcher. It appears when
  * the app turns inactive, because a render in the background state can miss the snapshot.
- * Android uses plugins/withRecentsScreenshotDisabled.js instead.
+ * Android uses plugins/withMainActivitySetup.js instead.
  */
 export function AppSwitcherOverlay() {
   const [isVisible, setIsVisible] = useState(false);
