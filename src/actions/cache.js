@@ -33,7 +33,10 @@ const RESOURCES_BY_MUTATION = {
   reorderStarterStories: ['stories'],
 };
 
-/** Fetches the stale resources and stores them together. Resolves to false if a request failed. */
+/**
+ * Fetches the stale resources and stores the responses together. If a request fails, the other
+ * responses are still stored, every resource stays stale, and it resolves to false.
+ */
 export function refreshStaleResources() {
   return async (dispatch, getState) => {
     const initialState = getState();
@@ -51,22 +54,18 @@ export function refreshStaleResources() {
       return true;
     }
 
+    if (selectWriteCount(getState()) === selectWriteCount(initialState)) {
+      const fetchedEntries = results.flatMap(({ data, error }, index) =>
+        error ? [] : [[resources[index], data]],
+      );
+      dispatch(cacheUpdated(Object.fromEntries(fetchedEntries)));
+    } else {
+      // The responses may predate a write that completed meanwhile, and would undo it on screen.
+      dispatch(cacheInvalidated(resources));
+    }
     const error = results.find((result) => result.error)?.error;
     if (error) {
       dispatch(refreshFailed({ resources, error }));
-    } else if (
-      selectWriteCount(getState()) !== selectWriteCount(initialState)
-    ) {
-      // The responses may predate a write that completed meanwhile, and would undo it on screen.
-      dispatch(cacheInvalidated(resources));
-    } else {
-      dispatch(
-        cacheUpdated(
-          Object.fromEntries(
-            resources.map((resource, index) => [resource, results[index].data]),
-          ),
-        ),
-      );
     }
     return !error;
   };

@@ -4,7 +4,7 @@ import { buildStory, buildTeam, TEAM_ID } from '../../../testUtils/factories';
 import { callEndpoint } from '../../api/callEndpoint';
 import { getErrorMessage } from '../../api/errors';
 import { api } from '../../api/generated/endpoints';
-import { cacheUpdated } from '../../reducers/cache';
+import { cacheInvalidated, cacheUpdated } from '../../reducers/cache';
 import { selectRefreshError } from '../../selectors/cache';
 import { selectSessionStatus } from '../../selectors/session';
 import { selectAreStoriesLoaded, selectStories } from '../../selectors/stories';
@@ -44,6 +44,30 @@ describe('refresh', () => {
     expect(
       getErrorMessage(selectRefreshError(device.store.getState())),
     ).toMatch(/took too long/);
+  });
+
+  it('drops a lost team even when the stories request fails', async () => {
+    device.serverData.teams = [];
+    device.api.setHandler('listStories', () =>
+      buildErrorResponse(503, 'service_unavailable'),
+    );
+
+    await device.store.dispatch(refreshAllData());
+
+    expect(selectTeam(device.store.getState(), TEAM_ID)).toBeUndefined();
+    expect(selectStories(device.store.getState())).toEqual([]);
+  });
+
+  it('stores a response whose tag was invalidated while it was in flight', async () => {
+    device.api.setHandler('listStories', () => {
+      device.store.dispatch(api.util.invalidateTags(['stories']));
+      return [];
+    });
+
+    device.store.dispatch(cacheInvalidated(['stories']));
+    await device.waitUntilIdle();
+
+    expect(selectStories(device.store.getState())).toEqual([]);
   });
 
   it('never undoes a write that completed while it was in flight', async () => {
