@@ -20,6 +20,10 @@ export async function writeCredentials(
   await secureStorage.setItem(CREDENTIALS_KEY, JSON.stringify(credentials));
 }
 
-export function deleteCredentials({ secureStorage }) {
-  return secureStorage.removeItem(CREDENTIALS_KEY);
+/** Removing the marker ends the session even if the keychain refuses the removal. */
+export function deleteCredentials({ secureStorage, storage }) {
+  return Promise.all([
+    storage.removeItem(INSTALLATION_MARKER_KEY),
+    secureStorage.removeItem(CREDENTIALS_KEY),
+  ]);
 }

@@ -97,6 +97,15 @@ it('revokes the session on the server at sign-out', async () => {
   ]);
 });
 
+it('stays signed out when the keychain refuses to remove the token', async () => {
+  device.services.secureStorage.failWrites();
+  await device.store.dispatch(signOut());
+
+  await device.restartApp();
+
+  expect(getStatus()).toBe('signedOut');
+});
+
 it('discards unsent prayers at an offline sign-out', async () => {
   device.services.network.setOnline(false);
   await device.store.dispatch(
