@@ -10,14 +10,13 @@ import { styles } from './styles';
 
 /**
  * A story's photo over its scene, which shows while the photo loads, when it fails and when there
- * is none. `localUri` takes precedence over `mediaKey`. Change `key` to retry a failed photo.
+ * is none. `localUri` takes precedence over `mediaKey`.
  */
 export function StoryImage({
   scene,
   mediaKey,
   localUri,
   variant = 'card.jpg',
-  onError,
   style,
   children,
 }) {
@@ -33,7 +32,6 @@ export function StoryImage({
           testID="story-photo"
           source={source}
           transition={isMotionReduced ? 0 : durationsMs.short}
-          onError={onError}
           style={StyleSheet.absoluteFill}
         />
       )}

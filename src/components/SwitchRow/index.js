@@ -6,7 +6,6 @@ import { ListRow } from '../ListRow';
 
 /** A press on the text also toggles, but assistive technology sees one control: the switch. */
 export function SwitchRow({
-  icon,
   title,
   subtitle,
   value,
@@ -17,7 +16,6 @@ export function SwitchRow({
 
   return (
     <ListRow
-      icon={icon}
       title={title}
       subtitle={subtitle}
       onPress={isDisabled ? undefined : () => onValueChange(!value)}

@@ -5,5 +5,4 @@ import { spacing } from '../../theme';
 export const styles = StyleSheet.create({
   header: { gap: spacing.sm },
   skeleton: { marginTop: spacing.lg },
-  footer: { marginTop: spacing.lg },
 });

@@ -8,11 +8,11 @@ import { PressableArea } from '../../components/PressableArea';
 import { StoryImage } from '../../components/StoryImage';
 import { Text } from '../../components/Text';
 import { useHasLargeText } from '../../utils/hooks/useHasLargeText';
+import { useListedStory } from '../../utils/hooks/useListedStory';
 import { useServices } from '../../utils/hooks/useServices';
 
 import { StoryStatus } from './StoryStatus';
 import { styles } from './styles';
-import { useListedStory } from './useListedStory';
 
 /**
  * One of the goer's stories in a list. `controls` replace the options button. `onEdit` gets no id

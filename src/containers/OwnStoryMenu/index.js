@@ -13,7 +13,7 @@ import { MIN_STARTER_STORY_COUNT } from '../../domain/limits';
 import { findInvalidField } from '../../domain/storyValidation';
 import { toastShown } from '../../reducers/toast';
 import { selectOwnStarters } from '../../selectors/ownStories';
-import { useListedStory } from '../OwnStoryCard/useListedStory';
+import { useListedStory } from '../../utils/hooks/useListedStory';
 
 import { StoryConfirmationSheet } from './StoryConfirmationSheet';
 

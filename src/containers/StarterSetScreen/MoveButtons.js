@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
-import { useListedStory } from '../OwnStoryCard/useListedStory';
+import { useListedStory } from '../../utils/hooks/useListedStory';
 
 export function MoveButtons({ storyId, storyIds, onMove }) {
   const { t } = useTranslation('starterSet');
