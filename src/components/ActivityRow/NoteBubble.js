@@ -15,16 +15,14 @@ export function NoteBubble({ item, isIndented, onOpenMenu }) {
   const colors = useColors();
 
   return (
-    <View style={[styles.noteRow, isIndented && styles.indentedNoteRow]}>
-      <View style={styles.bubble}>
-        <Text>{item.note}</Text>
-      </View>
+    <View style={[styles.bubble, isIndented && styles.indentedBubble]}>
+      <Text style={styles.note}>{item.note}</Text>
       <PressableArea
         aria-label={t('openNoteMenu', { name: item.senderName })}
         onPress={() => onOpenMenu(item)}
         style={styles.noteMenuButton}
       >
-        <EllipsisVertical color={colors.textMuted} size={sizes.icon} />
+        <EllipsisVertical color={colors.onAccentContainer} size={sizes.icon} />
       </PressableArea>
     </View>
   );

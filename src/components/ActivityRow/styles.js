@@ -20,26 +20,23 @@ export const useStyles = createStylesHook((colors) => ({
     justifyContent: 'space-between',
   },
   title: { maxWidth: '100%' },
-  noteRow: {
-    alignItems: 'flex-start',
-    flexDirection: 'row',
-    marginBottom: spacing.lg,
-    marginTop: -spacing.xs,
-    paddingEnd: spacing.xs,
-    paddingStart: spacing.lg,
-  },
-  // The menu button takes the free column under the avatar.
-  indentedNoteRow: {
-    flexDirection: 'row-reverse',
-    gap: sizes.avatar + spacing.md - sizes.touchTarget,
-    paddingEnd: spacing.lg,
-  },
   bubble: {
+    alignItems: 'flex-start',
     backgroundColor: colors.accentContainer,
     borderRadius: radii.field,
     borderTopStartRadius: spacing.xs,
-    flex: 1,
-    padding: spacing.md,
+    flexDirection: 'row',
+    marginBottom: spacing.lg,
+    marginEnd: spacing.lg,
+    marginStart: spacing.lg,
+    marginTop: -spacing.xs,
   },
-  noteMenuButton: { alignItems: 'center', justifyContent: 'center' },
+  indentedBubble: { marginStart: spacing.lg + sizes.avatar + spacing.md },
+  note: { flex: 1, paddingStart: spacing.md, paddingVertical: spacing.md },
+  // The icon is narrow, so its touch target overlaps the text and the edge.
+  noteMenuButton: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginHorizontal: -spacing.sm,
+  },
 }));

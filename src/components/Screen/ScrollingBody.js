@@ -8,6 +8,8 @@ import {
 import { sizes, spacing } from '../../theme';
 
 import { Footer } from './Footer';
+import { ScrollFade } from './ScrollFade';
+import { StatusBarBackdrop } from './StatusBarBackdrop';
 import { useStyles } from './styles';
 
 // The window height, at a font scale of 1, below which a pinned footer hides too much content.
@@ -22,18 +24,24 @@ export function ScrollingBody({
   isCentered = false,
   isFooterAlwaysPinned = false,
   refreshControl,
-  onScroll,
   scrollViewRef,
   bottomInset,
+  hasFades,
 }) {
   const styles = useStyles();
   const { height, fontScale } = useWindowDimensions();
   const [footerHeight, setFooterHeight] = useState(sizes.button);
+  const [isScrolled, setIsScrolled] = useState(false);
   const isFooterPinned =
     isFooterAlwaysPinned || height / fontScale >= MIN_HEIGHT_FOR_PINNED_FOOTER;
   const footerElement = footer && (
     <Footer bottomInset={bottomInset}>{footer}</Footer>
   );
+
+  // The offset is negative while iOS pulls the hero down.
+  function handleScroll({ nativeEvent }) {
+    setIsScrolled(Math.abs(nativeEvent.contentOffset.y) >= 1);
+  }
 
   return (
     <>
@@ -42,7 +50,7 @@ export function ScrollingBody({
         bottomOffset={footerHeight + FIELD_MESSAGE_HEIGHT}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
-        onScroll={onScroll}
+        onScroll={hero ? handleScroll : undefined}
         contentContainerStyle={[
           styles.scrollContent,
           !footer && { paddingBottom: bottomInset },
@@ -55,6 +63,7 @@ export function ScrollingBody({
         </View>
         {!isFooterPinned && footerElement}
       </KeyboardAwareScrollView>
+      {hero && <StatusBarBackdrop isVisible={isScrolled} />}
       {footer && isFooterPinned && (
         <KeyboardStickyView
           offset={{ opened: Math.max(bottomInset - spacing.sm, 0) }}
@@ -62,6 +71,7 @@ export function ScrollingBody({
             setFooterHeight(nativeEvent.layout.height - bottomInset)
           }
         >
+          {hasFades && <ScrollFade edge="bottom" />}
           {footerElement}
         </KeyboardStickyView>
       )}

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ToneProvider } from '../ToneProvider';
 
 import { FixedBody } from './FixedBody';
+import { ScrollFade } from './ScrollFade';
 import { ScrollingBody } from './ScrollingBody';
 import { contentStyle, useStyles } from './styles';
 
@@ -20,6 +21,8 @@ function ScreenLayout({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const Body = isScrollable ? ScrollingBody : FixedBody;
+  // A fade has the plain background color, which would show as a band over artwork.
+  const hasFades = !background;
   const safeAreaPadding = {
     paddingLeft: insets.left,
     paddingRight: insets.right,
@@ -30,7 +33,12 @@ function ScreenLayout({
     <View style={[styles.screen, safeAreaPadding]}>
       {background && <View style={styles.background}>{background}</View>}
       {header && <View style={styles.header}>{header}</View>}
-      <Body bottomInset={hasTabBar ? 0 : insets.bottom} {...bodyProps} />
+      {hasFades && !bodyProps.hero && <ScrollFade edge="top" />}
+      <Body
+        hasFades={hasFades}
+        bottomInset={hasTabBar ? 0 : insets.bottom}
+        {...bodyProps}
+      />
     </View>
   );
 }

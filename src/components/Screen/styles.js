@@ -3,10 +3,18 @@ import { StyleSheet } from 'react-native';
 import { contentColumn, spacing } from '../../theme';
 import { createStylesHook } from '../../utils/createStylesHook';
 
+const overlay = {
+  left: 0,
+  pointerEvents: 'none',
+  position: 'absolute',
+  right: 0,
+};
+
 export const contentStyle = {
   ...contentColumn,
   flexGrow: 1,
-  padding: spacing.lg,
+  paddingBottom: spacing.xl,
+  paddingHorizontal: spacing.lg,
   paddingTop: spacing.sm,
 };
 
@@ -22,8 +30,13 @@ export const useStyles = createStylesHook((colors) => ({
     ...contentColumn,
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.md,
+    paddingTop: spacing.xs,
   },
   opaque: { backgroundColor: colors.background },
+  fadeAnchor: { pointerEvents: 'none', zIndex: 1 },
+  // At each end of the scroll range, a fade covers only the content's padding.
+  topFade: { ...overlay, height: spacing.sm, top: 0 },
+  bottomFade: { ...overlay, bottom: 0, height: spacing.xl },
+  statusBarBackdrop: { ...overlay, backgroundColor: colors.onAccent, top: 0 },
   cappedFooter: { flexGrow: 0, maxHeight: '35%' },
 }));

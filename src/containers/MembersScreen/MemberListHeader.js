@@ -17,6 +17,7 @@ export function MemberListHeader({
   teamId,
   query,
   status,
+  isSearchable,
   searchText,
   onChangeStatus,
   onChangeSearchText,
@@ -59,19 +60,21 @@ export function MemberListHeader({
           );
         })}
       </ScrollView>
-      <TextField
-        label={t('search')}
-        placeholder={t('search')}
-        isLabelHidden
-        icon={Search}
-        value={searchText}
-        onChangeText={onChangeSearchText}
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
-        clearButtonMode="while-editing"
-        enterKeyHint="search"
-      />
+      {isSearchable && (
+        <TextField
+          label={t('search')}
+          placeholder={t('search')}
+          isLabelHidden
+          icon={Search}
+          value={searchText}
+          onChangeText={onChangeSearchText}
+          autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
+          clearButtonMode="while-editing"
+          enterKeyHint="search"
+        />
+      )}
       {query.currentData && (hasRefreshFailed || !isOnline) && (
         <Banner
           variant="warning"

@@ -90,6 +90,7 @@ export function MembersScreen({
             teamId={teamId}
             query={query}
             status={status}
+            isSearchable={members.length > 0 || isFiltered || searchText !== ''}
             searchText={searchText}
             onChangeStatus={setStatus}
             onChangeSearchText={setSearchText}

@@ -35,6 +35,7 @@ export function NotificationPermissionScreen({ teamId, onClose }) {
     <Screen
       tone="flow"
       isCentered
+      isFooterAlwaysPinned
       footer={
         <>
           <Button label={allowLabel} onPress={handleAllow} />

@@ -33,6 +33,7 @@ export function ProfileScreen({ onClose }) {
   return (
     <Screen
       header={<NavigationHeader title={t('title')} onBack={onClose} />}
+      isFooterAlwaysPinned
       footer={footer}
     >
       <AvatarField form={form} />

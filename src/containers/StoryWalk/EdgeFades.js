@@ -1,27 +1,34 @@
 import { LinearGradient } from 'expo-linear-gradient';
+import { View } from 'react-native';
 
+import { spacing } from '../../theme';
+import { buildFadeColors } from '../../utils/buildFadeColors';
 import { useColors } from '../../utils/hooks/useColors';
 
 import { useStyles } from './styles';
 
-// Hexadecimal alpha values, eased because a linear fade leaves a visible edge.
-const TOP_ALPHAS = ['CC', 'A6', '66', '2E', '0D', '00'];
-const BOTTOM_ALPHAS = ['00', '14', '47', '8C', 'CC', 'F2', 'FF'];
+// Over a white photo, the header's white text has a contrast of 4.5 from an opacity of 0.66.
+const HEADER_SCRIM_OPACITY = 0.68;
 
 /** Blends the picture into the header above it and into the text below it. */
 export function EdgeFades({ headerHeight }) {
   const styles = useStyles();
-  const { background } = useColors();
-  const buildColors = (alphas) => alphas.map((alpha) => background + alpha);
+  const { background, mediaScrim } = useColors();
+  const topColors = buildFadeColors(background, HEADER_SCRIM_OPACITY, 0);
+  // The eased fade starts almost flat, so it can begin behind the header's last line.
+  const scrimHeight = Math.max(headerHeight - spacing.md, 0);
 
   return (
     <>
+      <View style={styles.headerScrim}>
+        <LinearGradient
+          colors={[mediaScrim, topColors[0]]}
+          style={{ height: scrimHeight }}
+        />
+        <LinearGradient colors={topColors} style={styles.topFade} />
+      </View>
       <LinearGradient
-        colors={buildColors(TOP_ALPHAS)}
-        style={[styles.topFade, { top: headerHeight }]}
-      />
-      <LinearGradient
-        colors={buildColors(BOTTOM_ALPHAS)}
+        colors={buildFadeColors(background, 0, 1)}
         style={styles.bottomFade}
       />
     </>

@@ -8,9 +8,9 @@ import { StoryMedia } from './StoryMedia';
 import { useStyles } from './styles';
 
 // A fixed height keeps a cropped picture still while the text below it changes length.
-const WINDOW_HEIGHT_RATIO = 0.64;
+const WINDOW_HEIGHT_RATIO = 0.7;
 
-/** Returns the largest rectangle of `aspectRatio` that fits below the header, centred. */
+/** Returns the largest rectangle of `aspectRatio` that fits below the header, centered. */
 function computeInsetBounds(frame, aspectRatio) {
   const areaHeight = frame.height - frame.headerHeight;
   const width = Math.min(

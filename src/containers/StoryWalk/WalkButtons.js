@@ -1,25 +1,18 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
-import { useColors } from '../../utils/hooks/useColors';
 
 import { useStyles } from './styles';
 
 export function WalkButtons({ mainButtonProps, onPrevious }) {
   const { t } = useTranslation('storyWalk');
   const styles = useStyles();
-  const { background } = useColors();
 
   return (
     <View style={styles.buttons}>
-      <LinearGradient
-        colors={[`${background}00`, background]}
-        style={styles.overflowFade}
-      />
       {onPrevious && (
         <IconButton
           variant="outlined"

@@ -1,4 +1,3 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,7 +5,6 @@ import { View } from 'react-native';
 import { Avatar } from '../../components/Avatar';
 import { IconButton } from '../../components/IconButton';
 import { Text } from '../../components/Text';
-import { useColors } from '../../utils/hooks/useColors';
 
 import { StepProgress } from './StepProgress';
 import { useStyles } from './styles';
@@ -17,29 +15,23 @@ const MAX_NAME_FONT_SCALE = 1.3;
 export function WalkHeader({ team, progress, action, onClose }) {
   const { t } = useTranslation();
   const styles = useStyles();
-  const colors = useColors();
 
   return (
-    <LinearGradient colors={[colors.background, colors.mediaScrim]}>
-      <View style={styles.header}>
-        <StepProgress {...progress} />
-        <View style={styles.identityRow}>
-          <Avatar name={team.goerName} mediaKey={team.goerAvatarKey} />
-          <View accessible style={styles.names}>
-            <Text
-              preset="bodyStrong"
-              maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}
-            >
-              {team.goerName}
-            </Text>
-            <Text preset="caption" maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}>
-              {team.name}
-            </Text>
-          </View>
-          {action}
-          <IconButton icon={X} label={t('close')} onPress={onClose} />
+    <View style={styles.header}>
+      <StepProgress {...progress} />
+      <View style={styles.identityRow}>
+        <Avatar name={team.goerName} mediaKey={team.goerAvatarKey} />
+        <View accessible style={styles.names}>
+          <Text preset="bodyStrong" maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}>
+            {team.goerName}
+          </Text>
+          <Text preset="caption" maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}>
+            {team.name}
+          </Text>
         </View>
+        {action}
+        <IconButton icon={X} label={t('close')} onPress={onClose} />
       </View>
-    </LinearGradient>
+    </View>
   );
 }

@@ -38,7 +38,7 @@ export function WalkHero({ story, localMedia, isPrayerStep, header }) {
     <View
       testID="walk-hero"
       onLayout={({ nativeEvent }) => setLayout(nativeEvent.layout)}
-      style={[styles.hero, { marginTop: insets.top }]}
+      style={styles.hero}
     >
       <MediaLayers
         scene={story.scene}
@@ -51,6 +51,7 @@ export function WalkHero({ story, localMedia, isPrayerStep, header }) {
         onLayout={({ nativeEvent }) =>
           setHeaderHeight(nativeEvent.layout.height)
         }
+        style={{ paddingTop: insets.top }}
       >
         {header}
       </View>

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Screen } from '../../components/Screen';
 import { ToneProvider } from '../../components/ToneProvider';
@@ -30,7 +29,6 @@ function WalkLayout({
 }) {
   const { t } = useTranslation('storyWalk');
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const scrollViewRef = useRef(null);
   const stepCount = story.steps.length + 1;
   const { stepIndex, showPreviousStep, showNextStep, swipeGesture } =
@@ -99,7 +97,6 @@ function WalkLayout({
             )}
           </Animated.View>
         </Screen>
-        <View style={[styles.statusBarScrim, { height: insets.top }]} />
       </View>
     </GestureDetector>
   );

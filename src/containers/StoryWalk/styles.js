@@ -13,17 +13,13 @@ const fullWidthOverlay = {
 
 export const useStyles = createStylesHook((colors) => ({
   container: { flex: 1 },
-  statusBarScrim: {
-    ...fullWidthOverlay,
-    backgroundColor: colors.background,
-    top: 0,
-  },
 
   // Outgrows the text below it, and so takes all of the free height.
   hero: { flexGrow: 1000, overflow: 'hidden' },
   sceneArea: { flexGrow: 1, minHeight: 140 },
   mediaArea: { flexGrow: 1, minHeight: 260, zIndex: 2 },
-  topFade: { ...fullWidthOverlay, height: 72 },
+  headerScrim: { ...fullWidthOverlay, top: 0 },
+  topFade: { height: 104 },
   bottomFade: { ...fullWidthOverlay, bottom: -1, height: '30%' },
   croppedMedia: {
     ...fullWidthOverlay,
@@ -76,7 +72,7 @@ export const useStyles = createStylesHook((colors) => ({
     paddingHorizontal: spacing.lg,
   },
   segment: {
-    backgroundColor: colors.divider,
+    backgroundColor: `${colors.onMedia}59`,
     borderRadius: radii.round,
     flex: 1,
     height: spacing.xs,
@@ -91,19 +87,13 @@ export const useStyles = createStylesHook((colors) => ({
   },
   names: { flex: 1, paddingEnd: spacing.xs, paddingStart: spacing.md },
 
-  step: { gap: spacing.sm, padding: spacing.sm, paddingTop: 0 },
+  step: { gap: spacing.sm, paddingHorizontal: spacing.sm },
   noteField: { paddingTop: spacing.md },
   buttons: {
     alignItems: 'center',
     flexDirection: 'row',
     gap: spacing.md,
     paddingHorizontal: spacing.sm,
-  },
-  // Lies over the end of the scroll view, where it shows that the text continues.
-  overflowFade: {
-    ...fullWidthOverlay,
-    height: spacing.xl,
-    top: -spacing.xl - spacing.md,
   },
   mainButton: { flex: 1 },
 }));

@@ -40,6 +40,7 @@ export function StretchCompletedScreen({ teamId, onStartAnother, onClose }) {
       tone="flow"
       isCentered
       header={<NavigationHeader onClose={onClose} />}
+      isFooterAlwaysPinned
       footer={
         <>
           <Button label={t('common:done')} onPress={onClose} />

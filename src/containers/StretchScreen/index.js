@@ -30,6 +30,7 @@ export function StretchScreen({ teamId, onPray, onBack }) {
   return (
     <Screen
       header={<NavigationHeader title={t('title')} onBack={onBack} />}
+      isFooterAlwaysPinned
       footer={<Button label={t('prayNow')} onPress={onPray} />}
       refreshControl={refreshControl}
     >

@@ -56,6 +56,7 @@ export function StretchSetupScreen({ teamId, onStarted, onClose }) {
   return (
     <Screen
       header={<NavigationHeader title={t('title')} onClose={onClose} />}
+      isFooterAlwaysPinned
       footer={<Button label={t('start')} onPress={handleStart} />}
     >
       <PageHeading

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSelector } from 'react-redux';
 
@@ -14,8 +13,6 @@ import { LatestPrayers } from './LatestPrayers';
 import { Overview } from './Overview';
 import { RenameTeamSheet } from './RenameTeamSheet';
 import { Shortcuts } from './Shortcuts';
-import { StatusBarBackdrop } from './StatusBarBackdrop';
-import { useStyles } from './styles';
 import { TeamHero } from './TeamHero';
 import { TeamLinks } from './TeamLinks';
 
@@ -29,27 +26,20 @@ export function TeamHomeScreen({
   onOpenSender,
   ...shortcutActions
 }) {
-  const styles = useStyles();
   const team = useSelector(selectGoerTeam);
   const summaryQuery = useTeamSummary(team?.id);
   const activityQuery = useActivity({ limit: LATEST_PRAYER_COUNT });
   const refreshControl = useRefreshControl({
     progressViewOffset: useSafeAreaInsets().top,
   });
-  const [isScrolled, setIsScrolled] = useState(false);
   const [isRenaming, setIsRenaming] = useState(false);
   const summary = summaryQuery.data;
-
-  // The offset is negative while iOS pulls the hero down to refresh.
-  function handleScroll({ nativeEvent }) {
-    setIsScrolled(Math.abs(nativeEvent.contentOffset.y) >= 1);
-  }
 
   if (!team) {
     return null;
   }
   return (
-    <View style={styles.root}>
+    <>
       <Screen
         hasTabBar
         hero={
@@ -60,7 +50,6 @@ export function TeamHomeScreen({
           />
         }
         refreshControl={refreshControl}
-        onScroll={handleScroll}
       >
         <Overview
           summaryQuery={summaryQuery}
@@ -87,12 +76,11 @@ export function TeamHomeScreen({
           onOpenUpdates={onOpenUpdates}
         />
       </Screen>
-      <StatusBarBackdrop isVisible={isScrolled} />
       <RenameTeamSheet
         isOpen={isRenaming}
         team={team}
         onClose={() => setIsRenaming(false)}
       />
-    </View>
+    </>
   );
 }

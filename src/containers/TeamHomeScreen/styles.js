@@ -7,14 +7,6 @@ export const MIN_BAR_HEIGHT = 6;
 export const MAX_BAR_HEIGHT = 64;
 
 export const useStyles = createStylesHook((colors) => ({
-  root: { flex: 1 },
-  statusBarBackdrop: {
-    backgroundColor: colors.onAccent,
-    pointerEvents: 'none',
-    position: 'absolute',
-    width: '100%',
-  },
-
   hero: { marginBottom: -CARD_OVERLAP - spacing.sm },
   heroControls: {
     ...contentColumn,

@@ -103,7 +103,7 @@ describe('a refused code', () => {
 
   it('costs no second attempt when it is typed again', async () => {
     const device = await enterRefusedCode();
-    await pressControl('Start again');
+    await pressControl('Start over');
 
     await enterCode(INACTIVE_CODE);
     await screen.findByText(NOT_ACTIVE_MESSAGE);

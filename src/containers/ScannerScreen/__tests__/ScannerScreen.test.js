@@ -123,7 +123,7 @@ describe('before permission was asked', () => {
 describe('with permission denied', () => {
   it('opens the preview of a typed code', async () => {
     await openScanner('denied');
-    await screen.findByText('The camera is turned off');
+    await screen.findByText('The camera is off');
 
     await enterText('Invite code', ACTIVE_CODE);
 

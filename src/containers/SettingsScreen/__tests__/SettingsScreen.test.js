@@ -190,7 +190,7 @@ describe('the profile', () => {
     device.services.mediaPicker.setNextResult({ status: 'denied' });
     await pressControl('Change photo');
 
-    await pressControl('Open settings');
+    await pressControl('Open Settings');
 
     expect(device.services.links.settingsOpenCount).toBe(1);
   });

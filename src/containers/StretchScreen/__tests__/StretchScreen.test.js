@@ -108,7 +108,7 @@ describe('notification settings', () => {
     const { services } = await renderActiveStretch({ permission: 'denied' });
     await pressControl('Allow reminders');
 
-    await pressControl('Open settings');
+    await pressControl('Open Settings');
 
     expect(services.notifications.openedSettings).toEqual(['notifications']);
   });

@@ -63,7 +63,7 @@ describe('the week', () => {
 
 it.each([
   ['no published story', { stories: buildGuidedDrafts() }, 'Write a story'],
-  ['no senders', { summary: { senderCount: 0 } }, 'Share your code'],
+  ['no senders', { summary: { senderCount: 0 } }, 'Invite senders'],
   ['no update', {}, 'Write an update'],
 ])(
   'guides a new team that has %s',
@@ -101,7 +101,7 @@ it('opens the starter set after a start without a connection', async () => {
   const device = await renderGoerApp();
   await screen.findByText('Three steps to begin');
   await reopenApp(device, () => device.services.network.setOnline(false));
-  await screen.findByText('No connection');
+  await screen.findByText("You're offline");
 
   await pressControl('Starter set');
 

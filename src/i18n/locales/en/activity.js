@@ -13,8 +13,8 @@ export const activity = {
   },
 
   staleDataBanner: {
-    offlineTitle: 'No connection',
-    offlineMessage: 'New prayers arrive when you reconnect.',
+    offlineTitle: "You're offline",
+    offlineMessage: "New prayers will show once you're back online.",
     errorTitle: 'There may be newer prayers',
   },
 
@@ -28,7 +28,7 @@ export const activity = {
       title: 'No prayers yet',
       filteredTitle: 'No prayers yet for this story',
       filtered: {
-        message: 'They will appear here as senders come to it.',
+        message: "They'll appear here as senders come to it.",
         action: 'Show all prayers',
       },
       noStories: {
@@ -39,7 +39,7 @@ export const activity = {
       noSenders: {
         message:
           "Invite the people who sent you, and you'll see here when they pray.",
-        action: 'Share your code',
+        action: 'Invite senders',
       },
       noPrayers: {
         message:

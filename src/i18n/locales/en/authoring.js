@@ -1,7 +1,7 @@
 const starterSet = {
   title: 'Starter set',
   subtitle:
-    'New senders walk these stories in order. Hold and drag to change it.',
+    'New senders read these stories in order. Hold and drag one to move it.',
   firstSubtitle:
     'These stories introduce you to your senders, the people who pray for you. Publish one, and you can invite them.',
   reorder: 'Reorder',
@@ -17,7 +17,7 @@ const starterSet = {
 
 const updates = {
   title: 'Updates',
-  subtitle: 'Your senders walk the newest one first.',
+  subtitle: 'Your senders read the newest one first.',
   post: 'Post an update',
   continueDraft: 'Continue your draft',
   emptyTitle: 'No updates yet',
@@ -63,7 +63,7 @@ const ownStories = {
     delete: {
       title: 'Delete "{{title}}"?',
       message:
-        'Your senders will no longer see it, and it cannot be brought back. Their prayers and notes stay.',
+        "Your senders will no longer see it, and it can't be brought back. Their prayers and notes stay.",
       confirmLabel: 'Delete',
       toast: 'Deleted',
     },
@@ -185,9 +185,9 @@ const storyForm = {
   },
   pickFailures: {
     libraryDenied:
-      "Alongside isn't allowed to open your photos. You can allow it in Settings.",
+      "Alongside isn't allowed to open your photos. You can allow it in your phone's settings.",
     cameraDenied:
-      "Alongside isn't allowed to use the camera. You can allow it in Settings.",
+      "Alongside isn't allowed to use the camera. You can allow it in your phone's settings.",
     failed:
       "That file couldn't be added. Check that your phone has free space, or choose another.",
   },
@@ -223,7 +223,7 @@ const storyEditor = {
   stepMissing: 'Write at least one step.',
   addStep: 'Add a step',
   stepHint:
-    'Each step is one screen, and you can have {{maxCount}}. Leave out any name or place that could put someone at risk.',
+    'Each step is one screen, and you can have up to {{maxCount}}. Leave out any name or place that could put someone at risk.',
   removeStep: 'Remove step {{stepNumber}}',
   removeStepTitle: 'Remove step {{stepNumber}}?',
   removeStepMessage: 'What you wrote in it will be removed too.',
@@ -269,7 +269,7 @@ const videoRecorder = {
   denied: {
     title: 'The camera is off',
     message:
-      'Allow it in Settings, or go back and choose a video you already have.',
+      "Allow it in your phone's settings, or go back and choose a video you already have.",
     action: 'Open Settings',
   },
   unavailable: {

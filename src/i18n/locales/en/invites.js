@@ -34,14 +34,14 @@ export const invites = {
     openStarterSet: 'Open starter set',
     offlineTitle: "You're offline",
     offlineMessage:
-      "Your code isn't kept on this phone. It will appear as soon as you're connected.",
+      "Your code isn't kept on this phone. It will appear once you're back online.",
   },
 
   invite: {
     title: 'Invite senders',
     offlineTitle: "You're offline",
     offlineMessage:
-      "You can still show this code. New senders will appear when you're connected.",
+      "You can still show this code. New senders will appear once you're back online.",
     staleTitle: 'This may be out of date',
     copy: 'Copy',
     copyCode: 'Copy code',

@@ -28,7 +28,7 @@ const joinScreen = {
   lookalikes_other:
     'Check the {{characters}} against your invite. Codes never use them.',
   checkAgain: 'Check this code again',
-  clearCode: 'Start again',
+  clearCode: 'Start over',
   failureTitles: {
     failed: "We couldn't check it",
     offline: 'Joining needs a connection',
@@ -86,7 +86,7 @@ const scanner = {
     action: 'Continue',
   },
   denied: {
-    title: 'The camera is turned off',
+    title: 'The camera is off',
     message:
       "Type your code here, or allow the camera in your phone's settings.",
     action: 'Open Settings',

@@ -3,7 +3,7 @@ export const notifications = {
   reminderBody: 'A quiet moment, whenever you are ready.',
   pushBodies: {
     update: "There's something new to read.",
-    approval: "You're in. Come and have a look.",
+    approval: "You're in. Come take a look.",
   },
   labels: {
     reminder: 'Reminders',

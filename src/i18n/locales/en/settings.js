@@ -21,8 +21,8 @@ export const settings = {
       },
       pending: {
         subtitle: 'Waiting for {{goerName}} to let you in',
-        action: 'Leave',
-        actionLabel: 'Leave {{name}}',
+        action: 'Withdraw',
+        actionLabel: 'Withdraw from {{name}}',
       },
       archived: {
         title: 'A closed team',
@@ -55,7 +55,7 @@ export const settings = {
     removePhoto: 'Remove photo',
     photosDenied:
       "Alongside isn't allowed to open your photos. You can allow it in your phone's settings.",
-    openSettings: 'Open settings',
+    openSettings: 'Open Settings',
     pickFailed: "We couldn't open that photo. Please choose another.",
     nameLabel: 'Your name',
     nameRequired: 'Add your name. A nickname is fine.',

@@ -32,6 +32,7 @@ export const stretches = {
       'Prayed on<figure> {{prayedDayCount}} of {{count}} </figure>planned\u00A0days',
     progress_one:
       'Prayed on<figure> {{prayedDayCount}} of {{count}} </figure>planned\u00A0day',
+    greeting: 'Just beginning',
     barLabel: 'Stretch progress',
     cadences: {
       daily: 'Every day',
@@ -49,13 +50,12 @@ export const stretches = {
     startHeading: 'Start a stretch',
     startLabel: 'Start a stretch for {{teamName}}',
     goerName: 'With {{goerName}}',
-    noStretchTitle: 'Whenever you are ready',
+    noStretchTitle: "Whenever you're ready",
     noTeamTitle: 'A stretch begins with a team',
     noTeamMessage: "Join one with your goer's invite code.",
     join: 'Join',
     pendingTitle: 'Almost there',
-    pendingMessage:
-      'You can start a stretch as soon as your goer has welcomed you to the team.',
+    pendingMessage: 'You can start a stretch once your goer lets you in.',
   },
   stretchSetup: {
     title: 'New stretch',
@@ -89,9 +89,9 @@ export const stretches = {
   stretch: {
     title: 'Your stretch',
     prayNow: 'Pray now',
-    unsynced: 'Saved on this phone. It will sync when it can.',
+    unsynced: "Saved on this phone. We'll back it up when we can.",
     reminderHeading: 'Next reminder',
-    skipHint: 'Skipped if you have already prayed',
+    skipHint: "Skipped if you've already prayed",
     snoozed: 'Snoozed',
     noReminderTitle: 'No more reminders',
     noReminderHint: 'You can still pray whenever you like',
@@ -101,18 +101,18 @@ export const stretches = {
       heading: 'Reminder',
       notRequested: {
         message:
-          'Your stretch carries on. Allow notifications if you would like a nudge.',
+          'Your stretch continues. Allow notifications if you would like a nudge.',
         action: 'Allow reminders',
       },
       denied: {
         message:
-          "Your stretch carries on. For a nudge, allow notifications in your phone's settings.",
-        action: 'Open settings',
+          "Your stretch continues. For a nudge, allow notifications in your phone's settings.",
+        action: 'Open Settings',
       },
       channelBlocked: {
         message:
-          "Your stretch carries on. For a nudge, turn on Reminders in your phone's settings.",
-        action: 'Open settings',
+          "Your stretch continues. For a nudge, turn on Reminders in your phone's settings.",
+        action: 'Open Settings',
       },
     },
     exactTimingTitle: 'Get reminders on time',
@@ -154,7 +154,7 @@ export const stretches = {
     general: {
       title: 'Stay in touch',
       message:
-        'Hear when there is news from your team. Reminders come only if you ask for them.',
+        "Hear when there's news from your team. Reminders come only if you ask for them.",
       allow: 'Allow notifications',
     },
     sampleLabel: 'Example notification. {{title}}: {{body}}',

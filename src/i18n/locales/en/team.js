@@ -9,7 +9,7 @@ export const team = {
       'A private place for your stories and the people who pray for you.',
     nameHint: 'For example, "Friends of the Harbor".',
     displayNameLabel: 'Your name',
-    displayNameHint: 'What your supporters call you.',
+    displayNameHint: 'What your senders call you.',
     sharedDisplayNameHint: "This is your name on every team you're on.",
     displayNameRequired: 'Add a name, so people know who they are praying for.',
     visibilityTitle: 'Choose names that are safe to share',
@@ -72,7 +72,7 @@ export const team = {
         title: 'Invite your senders',
         message:
           'Senders are the people who pray for you. They join with your code.',
-        action: 'Share your code',
+        action: 'Invite senders',
       },
       update: {
         title: "Tell them what's new",

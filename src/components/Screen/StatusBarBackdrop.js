@@ -5,7 +5,7 @@ import { useAnimatedProgress } from '../../utils/hooks/useAnimatedProgress';
 
 import { useStyles } from './styles';
 
-/** Keeps the light status bar legible while pale content is under it. */
+/** Keeps the light status bar legible while content scrolls under it. */
 export function StatusBarBackdrop({ isVisible }) {
   const styles = useStyles();
   const height = useSafeAreaInsets().top;
