@@ -43,6 +43,7 @@ export function LoginTools() {
           New account
         </button>
       </div>
+      <small>A goer shares stories; a sender reads and prays.</small>
       {error && <p role="alert">Sign-in failed: {error.message}</p>}
     </section>
   );

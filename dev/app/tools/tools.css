@@ -195,3 +195,25 @@
     display: none;
   }
 }
+
+/* react-native-web's Switch, redrawn like a phone's: the track, then the thumb. */
+div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+
+  > div:nth-child(1) {
+    height: 100%;
+    border-radius: 16px !important;
+  }
+
+  > div:nth-child(2) {
+    left: 2px;
+    width: 27px !important;
+    height: 27px !important;
+    margin: 0 !important;
+  }
+
+  &:has(:checked) > div:nth-child(2) {
+    left: 22px;
+  }
+}
