@@ -6,7 +6,7 @@ import structlog
 from kombu.exceptions import OperationalError as BrokerError
 from redis import RedisError
 from sqlalchemy import NullPool
-from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, async_sessionmaker
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 
 from alongside.commit_effects import get_commit_effects
 from alongside.database import create_database_engine
@@ -26,17 +26,22 @@ class AppContext:
         self.settings = settings
         self.gateways = gateways
         self.engine = engine
-        self._session_factory = async_sessionmaker(engine, expire_on_commit=False)
+        self._autocommit_engine = engine.execution_options(isolation_level="AUTOCOMMIT")
         # Unlike the pool's own queue, a semaphore admits waiters in order of arrival.
         self._transaction_semaphore = asyncio.Semaphore(settings.database_pool_size)
 
     @asynccontextmanager
-    async def open_session(self) -> AsyncIterator[AsyncSession]:
-        """Yield a session that commits on exit. The caller sends its commit effects."""
+    async def open_session(self, *, autocommit: bool = False) -> AsyncIterator[AsyncSession]:
+        """Yield a session that commits on exit. The caller sends its commit effects.
+
+        `autocommit` commits each statement by itself, which saves a read the round trips of BEGIN
+        and COMMIT. Results are the same, since each statement has its own snapshot either way.
+        """
+        engine = self._autocommit_engine if autocommit else self.engine
         async with asyncio.timeout(self.settings.database_timeout_seconds):
             await self._transaction_semaphore.acquire()
         try:
-            async with self._session_factory.begin() as session:
+            async with AsyncSession(engine, expire_on_commit=False) as session, session.begin():
                 yield session
         finally:
             self._transaction_semaphore.release()

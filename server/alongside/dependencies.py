@@ -1,7 +1,7 @@
 from collections.abc import AsyncIterator
 from typing import Annotated
 
-from fastapi import BackgroundTasks, Depends
+from fastapi import BackgroundTasks, Depends, Request
 from fastapi.requests import HTTPConnection
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -17,9 +17,9 @@ Context = Annotated[AppContext, Depends(get_context)]
 
 
 async def open_request_session(
-    context: Context, background_tasks: BackgroundTasks
+    request: Request, context: Context, background_tasks: BackgroundTasks
 ) -> AsyncIterator[AsyncSession]:
-    async with context.open_session() as session:
+    async with context.open_session(autocommit=request.method == "GET") as session:
         # Background tasks run after the response, and only if the route and the commit succeeded.
         background_tasks.add_task(context.send_commit_effects, session)
         yield session

@@ -5,11 +5,13 @@ from datetime import UTC, datetime
 from typing import Any, TypeVar
 from uuid import UUID
 
-from sqlalchemy import Select, SQLColumnExpression, tuple_
+from sqlalchemy import DateTime, Select, SQLColumnExpression, Uuid, bindparam, tuple_
 
 from alongside.errors import ErrorCode, InvalidInputError
 
 CURSOR_TIMESTAMP_FORMAT = "%Y%m%dT%H%M%S%f"
+# Later than the sort key of any row, so that the first page needs no statement of its own.
+FIRST_PAGE_SORT_KEY = (datetime.max.replace(tzinfo=UTC), UUID(int=0))
 
 SortKey = tuple[datetime, UUID]
 SortColumns = tuple[SQLColumnExpression[datetime], SQLColumnExpression[UUID]]
@@ -17,13 +19,22 @@ SelectT = TypeVar("SelectT", bound=Select[*tuple[Any, ...]])
 RowT = TypeVar("RowT")
 
 
-def paginate_query(
-    query: SelectT, sort_columns: SortColumns, cursor: str | None, limit: int
-) -> SelectT:
+def paginate_query(query: SelectT, sort_columns: SortColumns) -> SelectT:
+    """Select one page. Execute the result with the values of `build_page_parameters`."""
+    cursor = tuple_(
+        bindparam("cursor_time", type_=DateTime(timezone=True)), bindparam("cursor_id", type_=Uuid)
+    )
+    return (
+        query.where(tuple_(*sort_columns) < cursor)
+        .order_by(*(column.desc() for column in sort_columns))
+        .limit(bindparam("row_count"))
+    )
+
+
+def build_page_parameters(cursor: str | None, limit: int) -> dict[str, object]:
     """Select `limit + 1` rows after `cursor`. `split_page` uses the extra row to detect the end."""
-    if cursor:
-        query = query.where(tuple_(*sort_columns) < decode_cursor(cursor))
-    return query.order_by(*(column.desc() for column in sort_columns)).limit(limit + 1)
+    cursor_time, cursor_id = decode_cursor(cursor) if cursor else FIRST_PAGE_SORT_KEY
+    return {"cursor_time": cursor_time, "cursor_id": cursor_id, "row_count": limit + 1}
 
 
 def split_page(

@@ -1,9 +1,10 @@
 """The base model and field types of every request and response."""
 
-from typing import Annotated
+from typing import Annotated, Any, Self
 
 from pydantic import BaseModel, BeforeValidator, ConfigDict, Field
 from pydantic.alias_generators import to_camel
+from sqlalchemy import Result
 
 from alongside.errors import ErrorCode
 from alongside.limits import MAX_DISPLAY_NAME_LENGTH
@@ -17,6 +18,12 @@ class ApiModel(BaseModel):
         str_strip_whitespace=True,
         hide_input_in_errors=True,
     )
+
+    @classmethod
+    def validate_rows(cls, result: Result[*tuple[Any, ...]]) -> list[Self]:
+        """Return a model per row. A plain dictionary is faster to read than `result.mappings()`."""
+        column_names = list(result.keys())
+        return [cls(**dict(zip(column_names, row, strict=True))) for row in result.all()]
 
 
 def remove_unstorable_characters(value: object) -> object:

@@ -3,7 +3,7 @@ from datetime import timedelta
 from uuid import UUID
 
 import jwt
-from sqlalchemy import ColumnElement, delete, select, update
+from sqlalchemy import ColumnElement, bindparam, delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from alongside.clock import get_current_time
@@ -18,6 +18,10 @@ from alongside.signed_tokens import decode_token, encode_token
 SESSION_AUDIENCE = "session"
 SESSION_LIFETIME = timedelta(days=365)
 SESSION_RENEWAL_INTERVAL = timedelta(days=1)
+
+SESSION_QUERY = select(UserSession.user_id, UserSession.expires_at).where(
+    UserSession.id == bindparam("session_id")
+)
 
 
 @dataclass(frozen=True)
@@ -46,9 +50,7 @@ async def authenticate_token(
 
     session_id = UUID(claims["sid"])
     now = get_current_time()
-    result = await session.execute(
-        select(UserSession.user_id, UserSession.expires_at).where(UserSession.id == session_id)
-    )
+    result = await session.execute(SESSION_QUERY, {"session_id": session_id})
     row = result.first()
     if row is None or row.expires_at <= now:
         raise UnauthorizedError(ErrorCode.INVALID_SESSION, "session is revoked or expired")
@@ -63,8 +65,8 @@ async def authenticate_token(
 
 
 async def verify_session(context: AppContext, token: str) -> AuthenticatedUser:
-    """Authenticate `token` in a transaction of its own."""
-    async with context.open_session() as session:
+    """Authenticate `token` on a database connection that is released on return."""
+    async with context.open_session(autocommit=True) as session:
         return await authenticate_token(session, context.settings, token)
 
 

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, or_, select
+from sqlalchemy import BindParameter, ColumnElement, bindparam, exists, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from alongside.errors import ErrorCode, InvalidInputError, NotFoundError
@@ -27,7 +27,7 @@ async def require_own_media(
     return media
 
 
-def build_read_condition(user_id: UUID) -> ColumnElement[bool]:
+def build_read_condition(user_id: BindParameter[UUID]) -> ColumnElement[bool]:
     is_active_member = (
         Membership.team_id == Team.id,
         Membership.user_id == user_id,
@@ -58,8 +58,12 @@ def build_read_condition(user_id: UUID) -> ColumnElement[bool]:
     )
 
 
+READABLE_KEY_QUERY = select(Media.key).where(
+    Media.key == bindparam("key"), build_read_condition(bindparam("user_id"))
+)
+
+
 async def require_readable_media(session: AsyncSession, user_id: UUID, key: UUID) -> None:
     """Raise NotFoundError unless the user may read `key`. An unknown `key` reads the same."""
-    statement = select(Media.key).where(Media.key == key, build_read_condition(user_id))
-    if await session.scalar(statement) is None:
+    if await session.scalar(READABLE_KEY_QUERY, {"key": key, "user_id": user_id}) is None:
         raise NotFoundError(ErrorCode.MEDIA_NOT_FOUND, f"key={key} is unknown or not readable")

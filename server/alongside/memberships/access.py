@@ -1,7 +1,7 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import Select, and_, or_, select
+from sqlalchemy import BindParameter, Select, and_, bindparam, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from alongside.errors import ErrorCode, ForbiddenError, NotFoundError
@@ -12,6 +12,16 @@ GRANTS_TEAM_ACCESS = and_(Membership.status == MembershipStatus.ACTIVE, ~Team.ar
 
 # The statuses in which a team appears in the user's list.
 CURRENT_STATUSES = (MembershipStatus.ACTIVE, MembershipStatus.PENDING)
+
+TEAM_ACCESS_QUERY = (
+    select(Membership.role, Team.goer_user_id)
+    .join(Team)
+    .where(
+        Membership.user_id == bindparam("user_id"),
+        Membership.team_id == bindparam("team_id"),
+        GRANTS_TEAM_ACCESS,
+    )
+)
 
 ROLE_ERROR_CODES = {
     Role.GOER: ErrorCode.GOER_ROLE_REQUIRED,
@@ -27,7 +37,7 @@ class TeamAccess:
     goer_user_id: UUID
 
 
-def select_readable_team_ids(user_id: UUID) -> Select[UUID]:
+def select_readable_team_ids(user_id: UUID | BindParameter[UUID]) -> Select[UUID]:
     return select(Team.id).join(Membership).where(Membership.user_id == user_id, GRANTS_TEAM_ACCESS)
 
 
@@ -35,11 +45,7 @@ async def require_team_access(
     session: AsyncSession, user_id: UUID, team_id: UUID, role: Role
 ) -> TeamAccess:
     """Raise ForbiddenError unless the user holds `role`. An unknown `team_id` reads the same."""
-    result = await session.execute(
-        select(Membership.role, Team.goer_user_id)
-        .join(Team)
-        .where(Membership.user_id == user_id, Membership.team_id == team_id, GRANTS_TEAM_ACCESS)
-    )
+    result = await session.execute(TEAM_ACCESS_QUERY, {"user_id": user_id, "team_id": team_id})
     row = result.first()
     if row is None:
         raise ForbiddenError(

@@ -1,13 +1,15 @@
+from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from alongside.errors import ErrorCode, NotFoundError
+from alongside.memberships.name_search import build_search_conditions
 from alongside.memberships.schemas import Member, MemberFilter, MemberPage
-from alongside.models.team import Membership, Role
+from alongside.models.team import Membership, MembershipStatus, Role
 from alongside.models.user import User
-from alongside.pagination import paginate_query, split_page
+from alongside.pagination import build_page_parameters, paginate_query, split_page
 
 MEMBERS_QUERY = (
     select(
@@ -26,20 +28,32 @@ async def list_members(
     session: AsyncSession, team_id: UUID, member_filter: MemberFilter
 ) -> MemberPage:
     query = MEMBERS_QUERY.where(
-        Membership.team_id == team_id, Membership.status == member_filter.status
+        Membership.team_id == team_id,
+        Membership.status == member_filter.status,
+        *build_search_conditions(member_filter.search),
     )
-    for word in member_filter.search.split():
-        query = query.where(User.display_name.icontains(word, autoescape=True))
-
     result = await session.execute(
-        paginate_query(
-            query, (Membership.joined_at, Membership.id), member_filter.cursor, member_filter.limit
+        paginate_query(query, (Membership.joined_at, Membership.id)),
+        build_page_parameters(member_filter.cursor, member_filter.limit),
+    )
+    members, next_cursor = split_page(
+        Member.validate_rows(result),
+        member_filter.limit,
+        lambda member: (member.joined_at, member.membership_id),
+    )
+    return MemberPage(items=members, next_cursor=next_cursor)
+
+
+async def list_member_user_ids(
+    session: AsyncSession, team_id: UUID, statuses: Sequence[MembershipStatus]
+) -> Sequence[UUID]:
+    """Includes the goer. One array loads faster than a row per member."""
+    user_ids = await session.scalar(
+        select(func.array_agg(Membership.user_id)).where(
+            Membership.team_id == team_id, Membership.status.in_(statuses)
         )
     )
-    rows, next_cursor = split_page(
-        result.all(), member_filter.limit, lambda row: (row.joined_at, row.membership_id)
-    )
-    return MemberPage(items=[Member.model_validate(row) for row in rows], next_cursor=next_cursor)
+    return user_ids or []
 
 
 async def get_member(session: AsyncSession, membership_id: UUID) -> Member:

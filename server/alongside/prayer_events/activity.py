@@ -1,11 +1,14 @@
-from sqlalchemy import and_, case, select
+from functools import cache
+from typing import Any
+
+from sqlalchemy import Select, and_, bindparam, case, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from alongside.models.prayer_event import PrayerEvent
 from alongside.models.story import Story, StoryStatus
 from alongside.models.team import Membership
 from alongside.models.user import User
-from alongside.pagination import paginate_query, split_page
+from alongside.pagination import build_page_parameters, paginate_query, split_page
 from alongside.prayer_events.schemas import ActivityItem, ActivityPage, ActivityQuery
 
 IS_ACCOUNT_ACTIVE = User.deletion_requested_at.is_(None)
@@ -32,26 +35,33 @@ ACTIVITY_STATEMENT = (
 )
 
 
-async def list_activity(session: AsyncSession, query: ActivityQuery) -> ActivityPage:
-    statement = ACTIVITY_STATEMENT.where(PrayerEvent.team_id == query.team_id)
-    if query.story_id:
-        statement = statement.where(PrayerEvent.story_id == query.story_id)
-    if query.membership_id:
+@cache
+def build_page_statement(
+    has_story_filter: bool, has_sender_filter: bool
+) -> Select[*tuple[Any, ...]]:
+    statement = ACTIVITY_STATEMENT.where(PrayerEvent.team_id == bindparam("team_id"))
+    if has_story_filter:
+        statement = statement.where(PrayerEvent.story_id == bindparam("story_id"))
+    if has_sender_filter:
         # Unlike a condition on the joined row, a subquery lets the sender's index give the order.
         sender_user_id = (
             select(User.id)
             .join(Membership)
-            .where(Membership.id == query.membership_id, IS_ACCOUNT_ACTIVE)
-            .where(Membership.team_id == query.team_id)
+            .where(Membership.id == bindparam("membership_id"), IS_ACCOUNT_ACTIVE)
+            .where(Membership.team_id == bindparam("team_id"))
             .scalar_subquery()
         )
         statement = statement.where(PrayerEvent.sender_user_id == sender_user_id)
+    return paginate_query(statement, (PrayerEvent.prayed_at, PrayerEvent.id))
 
-    sort_columns = (PrayerEvent.prayed_at, PrayerEvent.id)
-    result = await session.execute(
-        paginate_query(statement, sort_columns, query.cursor, query.limit)
+
+async def list_activity(session: AsyncSession, query: ActivityQuery) -> ActivityPage:
+    statement = build_page_statement(query.story_id is not None, query.membership_id is not None)
+    filter_ids = query.model_dump(include={"team_id", "story_id", "membership_id"})
+    parameters = filter_ids | build_page_parameters(query.cursor, query.limit)
+    items, next_cursor = split_page(
+        ActivityItem.validate_rows(await session.execute(statement, parameters)),
+        query.limit,
+        lambda item: (item.prayed_at, item.id),
     )
-    rows, next_cursor = split_page(
-        result.mappings().all(), query.limit, lambda row: (row["prayed_at"], row["id"])
-    )
-    return ActivityPage(items=[ActivityItem(**row) for row in rows], next_cursor=next_cursor)
+    return ActivityPage(items=items, next_cursor=next_cursor)

@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, exists, or_, select
+from sqlalchemy import bindparam, delete, exists, or_, select
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
@@ -20,32 +20,36 @@ from alongside.push import schemas
 
 MESSAGE_LIFETIME = timedelta(days=7)
 
+HAS_PRAYED = exists().where(
+    PrayerEvent.sender_user_id == bindparam("user_id"),
+    PrayerEvent.team_id == PushMessage.team_id,
+    PrayerEvent.story_id == PushMessage.story_id,
+)
+
+NEWEST_MESSAGES_QUERY = (
+    select(PushMessage.id, PushMessage.kind, PushMessage.team_id, PushMessage.story_id)
+    .ext(distinct_on(PushMessage.team_id))
+    .join(Team, Team.id == PushMessage.team_id)
+    .join(Membership, Membership.team_id == Team.id)
+    .outerjoin(Story, Story.id == PushMessage.story_id)
+    .where(
+        PushMessage.session_id == bindparam("session_id"),
+        Membership.user_id == bindparam("user_id"),
+        GRANTS_TEAM_ACCESS,
+        or_(PushMessage.story_id.is_(None), Story.status == StoryStatus.PUBLISHED),
+        ~HAS_PRAYED,
+    )
+    .order_by(PushMessage.team_id, PushMessage.created_at.desc())
+)
+
 
 async def list_newest_messages(
     session: AsyncSession, user: AuthenticatedUser
 ) -> list[schemas.PushMessage]:
     """Return, per team, the newest message that the user may read and has not prayed over."""
-    has_prayed = exists().where(
-        PrayerEvent.sender_user_id == user.id,
-        PrayerEvent.team_id == PushMessage.team_id,
-        PrayerEvent.story_id == PushMessage.story_id,
-    )
-    result = await session.execute(
-        select(PushMessage.id, PushMessage.kind, PushMessage.team_id, PushMessage.story_id)
-        .ext(distinct_on(PushMessage.team_id))
-        .join(Team, Team.id == PushMessage.team_id)
-        .join(Membership, Membership.team_id == Team.id)
-        .outerjoin(Story, Story.id == PushMessage.story_id)
-        .where(
-            PushMessage.session_id == user.session_id,
-            Membership.user_id == user.id,
-            GRANTS_TEAM_ACCESS,
-            or_(PushMessage.story_id.is_(None), Story.status == StoryStatus.PUBLISHED),
-            ~has_prayed,
-        )
-        .order_by(PushMessage.team_id, PushMessage.created_at.desc())
-    )
-    return [schemas.PushMessage.model_validate(row) for row in result]
+    parameters = {"user_id": user.id, "session_id": user.session_id}
+    result = await session.execute(NEWEST_MESSAGES_QUERY, parameters)
+    return schemas.PushMessage.validate_rows(result)
 
 
 async def acknowledge_messages(

@@ -8,9 +8,10 @@ from alongside.commit_effects import queue_job, queue_live_update
 from alongside.errors import ConflictError, ErrorCode, NotFoundError
 from alongside.gateways.live_update_bus import Topic
 from alongside.memberships.access import TeamAccess, require_team_access
+from alongside.memberships.queries import list_member_user_ids
 from alongside.models.job import JobKind
 from alongside.models.story import Story, StoryKind, StoryStatus
-from alongside.models.team import Membership, MembershipStatus, Role
+from alongside.models.team import MembershipStatus, Role
 from alongside.row_locks import lock_team
 from alongside.stories import starter_set
 from alongside.stories.content import erase_story_content, set_story_media, set_story_text
@@ -90,7 +91,5 @@ async def save_story(
 
 
 async def queue_story_live_update(session: AsyncSession, team_id: UUID) -> None:
-    member_user_ids = await session.scalars(
-        select(Membership.user_id).filter_by(team_id=team_id, status=MembershipStatus.ACTIVE)
-    )
+    member_user_ids = await list_member_user_ids(session, team_id, [MembershipStatus.ACTIVE])
     queue_live_update(session, Topic.STORIES, member_user_ids)

@@ -29,7 +29,7 @@ USER_TEAMS_QUERY = (
 
 async def list_user_teams(session: AsyncSession, user_id: UUID) -> list[schemas.Team]:
     result = await session.execute(USER_TEAMS_QUERY, {"user_id": user_id})
-    return [schemas.Team(**row) for row in result.mappings()]
+    return schemas.Team.validate_rows(result)
 
 
 async def get_user_team(session: AsyncSession, user_id: UUID, team_id: UUID) -> schemas.Team:

@@ -8,6 +8,7 @@ from alongside.errors import ConflictError, ErrorCode
 from alongside.gateways.live_update_bus import Topic
 from alongside.invites.service import create_invite_code
 from alongside.memberships.access import CURRENT_STATUSES
+from alongside.memberships.queries import list_member_user_ids
 from alongside.models.team import Membership, MembershipStatus, Role, Team
 from alongside.row_locks import lock_user
 from alongside.stories.starter_set import create_starter_drafts
@@ -46,9 +47,5 @@ async def insert_team(session: AsyncSession, goer_user_id: UUID, name: str) -> T
 
 async def rename_team(session: AsyncSession, team_id: UUID, name: str) -> None:
     await session.execute(update(Team).where(Team.id == team_id).values(name=name))
-    member_user_ids = await session.scalars(
-        select(Membership.user_id).where(
-            Membership.team_id == team_id, Membership.status.in_(CURRENT_STATUSES)
-        )
-    )
+    member_user_ids = await list_member_user_ids(session, team_id, CURRENT_STATUSES)
     queue_live_update(session, Topic.TEAMS, member_user_ids)

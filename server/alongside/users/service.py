@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from sqlalchemy import exists, select
+from sqlalchemy import bindparam, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from alongside.commit_effects import queue_live_update
@@ -13,17 +13,17 @@ from alongside.models.user import User
 from alongside.row_locks import lock_user
 from alongside.users.schemas import Profile, ProfileUpdate
 
+PROFILE_QUERY = select(
+    User.id,
+    User.email,
+    User.display_name,
+    User.avatar_key,
+    exists().where(Membership.user_id == User.id).label("has_membership_history"),
+).where(User.id == bindparam("user_id"))
+
 
 async def get_profile(session: AsyncSession, user_id: UUID) -> Profile:
-    result = await session.execute(
-        select(
-            User.id,
-            User.email,
-            User.display_name,
-            User.avatar_key,
-            exists().where(Membership.user_id == User.id).label("has_membership_history"),
-        ).where(User.id == user_id)
-    )
+    result = await session.execute(PROFILE_QUERY, {"user_id": user_id})
     return Profile.model_validate(result.one())
 
 

@@ -73,6 +73,26 @@ async def test_search_matches_literal_words_in_any_case(list_members, factory, t
 
 
 @pytest.mark.parametrize(
+    ("search", "name"),
+    [
+        ("jose", "José"),
+        ("JOSÉ", "Jose"),
+        ("josé", "Jose\N{COMBINING ACUTE ACCENT}"),
+        ("nguyen duc", "Nguyễn Đức"),
+        ("soren", "Søren"),
+        ("Łuk", "Lukasz"),
+        ("o\N{RIGHT SINGLE QUOTATION MARK}con", "O'Connell"),
+        ("민준", "김민준"),
+    ],
+)
+async def test_search_ignores_diacritics(list_members, factory, team, search, name):
+    await factory.create_sender(team, display_name="Joshua")
+    await factory.create_sender(team, display_name=name)
+
+    assert get_names(await list_members(search=search)) == [name]
+
+
+@pytest.mark.parametrize(
     "params",
     [{"status": "left"}, {"limit": 0}, {"limit": 2001}, {"cursor": "x"}, {"search": "a" * 201}],
 )
