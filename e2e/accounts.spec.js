@@ -1,22 +1,14 @@
 import { expect } from '@playwright/test';
 
-import {
-  getCodeField,
-  openSettings,
-  pressButton,
-  submitEmailAddress,
-} from './support/accounts';
 import { restartApp } from './support/app';
-import { getButton } from './support/authoring';
+import { getButton, openTab, pickFile, pressButton } from './support/controls';
 import { test } from './support/fixtures';
 import { MEDIA_PATHS } from './support/sampleContent';
-
-async function requestEmail(page, backend, email) {
-  await pressButton(page, 'Continue with email');
-  await submitEmailAddress(page, email);
-  await expect(getCodeField(page)).toBeFocused();
-  return backend.readSignInEmail(email);
-}
+import {
+  getSignInCodeField,
+  requestSignInCode,
+  signInByEmail,
+} from './support/signIn';
 
 test('the emailed number signs in after the app was closed', async ({
   backend,
@@ -24,10 +16,10 @@ test('the emailed number signs in after the app was closed', async ({
 }) => {
   const page = await openApp();
   const email = backend.createEmailAddress();
-  const { code } = await requestEmail(page, backend, email);
+  const code = await requestSignInCode(page, backend, email);
   await restartApp(page);
 
-  await getCodeField(page).pressSequentially(code);
+  await getSignInCodeField(page).pressSequentially(code);
 
   await expect(getButton(page, 'I have an invite')).toBeVisible();
 });
@@ -59,11 +51,10 @@ test("a sender's new avatar reaches the goer", async ({ backend, openApp }) => {
   const team = await backend.createTeam();
   const sender = await backend.createSender(team);
   const page = await openApp({ account: sender });
-  await openSettings(page);
+  await openTab(page, 'Settings');
   await pressButton(page, 'Edit profile');
 
-  page.once('filechooser', (chooser) => chooser.setFiles(MEDIA_PATHS.photo));
-  await pressButton(page, 'Add a photo');
+  await pickFile(page, 'Add a photo', MEDIA_PATHS.photo);
   await expect(getButton(page, 'Remove photo')).toBeVisible();
   await pressButton(page, 'Save');
 
@@ -102,7 +93,7 @@ test("deleting a goer's account closes the team for its sender", async ({
     account: await backend.createSender(team),
   });
   const goerPage = await openApp({ account: team.goer });
-  await openSettings(goerPage);
+  await openTab(goerPage, 'Settings');
 
   await pressButton(goerPage, 'Delete account');
   await pressButton(goerPage, 'Delete my account');
@@ -122,12 +113,11 @@ test('a second account on one phone has nothing of the first', async ({
   const page = await openApp({
     account: await backend.createSender(firstTeam),
   });
-  await openSettings(page);
+  await openTab(page, 'Settings');
   await pressButton(page, 'Sign out');
   await pressButton(page, 'Sign me out');
 
-  const { code } = await requestEmail(page, backend, email);
-  await getCodeField(page).fill(code);
+  await signInByEmail(page, backend, email);
 
   await expect(page.getByText(secondTeam.name)).toBeVisible();
   await expect(page.getByText(firstTeam.name)).toHaveCount(0);

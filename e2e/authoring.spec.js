@@ -4,9 +4,9 @@ import { restartApp } from './support/app';
 import {
   chooseMediaFile,
   fillUpdateText,
-  getButton,
   LONG_VIDEO_PATH,
 } from './support/authoring';
+import { getButton, pressButton } from './support/controls';
 import { test } from './support/fixtures';
 import { MEDIA_PATHS, UPDATE } from './support/sampleContent';
 
@@ -21,9 +21,9 @@ async function listStories(backend, kind) {
 }
 
 async function writeUpdateAndOpenMediaSheet() {
-  await getButton(page, 'Post update').click();
+  await pressButton(page, 'Post update');
   await fillUpdateText(page);
-  await getButton(page, 'Add photo or video').click();
+  await pressButton(page, 'Add photo or video');
 }
 
 test.beforeEach(async ({ backend, openApp }) => {
@@ -37,7 +37,7 @@ test('acceptance 10: a 90-second video is rejected with the 60-second limit mess
   await writeUpdateAndOpenMediaSheet();
   await chooseMediaFile(page, 'video', LONG_VIDEO_PATH);
 
-  await getButton(page, 'Post').click();
+  await pressButton(page, 'Post');
 
   await expect(page.getByText('Videos can be up to 60 seconds.')).toBeVisible();
   expect(await listStories(backend, 'update')).toEqual([]);
@@ -49,9 +49,9 @@ test('posts a photo update that was written before a restart', async ({
   await writeUpdateAndOpenMediaSheet();
   await chooseMediaFile(page, 'photo', MEDIA_PATHS.photo);
   await restartApp(page);
-  await getButton(page, /Post update/).click();
+  await pressButton(page, /Post update/);
 
-  await getButton(page, 'Post').click();
+  await pressButton(page, 'Post');
 
   await expect(page.getByText('Update posted')).toBeVisible();
   expect(await listStories(backend, 'update')).toMatchObject([
@@ -61,12 +61,12 @@ test('posts a photo update that was written before a restart', async ({
 
 test('posts a recorded video', async ({ backend }) => {
   await writeUpdateAndOpenMediaSheet();
-  await getButton(page, 'Record a video').click();
-  await getButton(page, 'Continue').click();
-  await getButton(page, 'Start recording').click();
-  await getButton(page, 'Stop recording').click();
+  await pressButton(page, 'Record a video');
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Start recording');
+  await pressButton(page, 'Stop recording');
 
-  await getButton(page, 'Post').click();
+  await pressButton(page, 'Post');
 
   await expect(page.getByText('Update posted')).toBeVisible();
   expect(await listStories(backend, 'update')).toMatchObject([
@@ -78,7 +78,7 @@ test('saves the order after a starter story is dragged', async ({
   backend,
 }) => {
   const [firstStory, secondStory] = team.stories;
-  await getButton(page, 'Starter set').click();
+  await pressButton(page, 'Starter set');
   const target = await getButton(
     page,
     new RegExp(`^${secondStory.title}`),

@@ -2,9 +2,10 @@ import { expect } from '@playwright/test';
 import jsQR from 'jsqr';
 import { PNG } from 'pngjs';
 
-import { getButton } from './support/authoring';
+import { getButton, pressButton } from './support/controls';
+import { openLink } from './support/device';
 import { test } from './support/fixtures';
-import { NOT_ACTIVE_MESSAGE, openLink, scanQrCode } from './support/join';
+import { joinByScanning, NOT_ACTIVE_MESSAGE } from './support/join';
 
 function decodeQrCode(pngBytes) {
   const { data, width, height } = PNG.sync.read(pngBytes);
@@ -14,7 +15,7 @@ function decodeQrCode(pngBytes) {
 }
 
 async function openInvite(page) {
-  await getButton(page, 'Invite').click();
+  await pressButton(page, 'Invite');
   await expect(
     page.getByRole('img', { name: 'Invite QR code' }).locator('svg'),
   ).toBeVisible();
@@ -28,14 +29,6 @@ async function readSharedImage(page) {
   return Buffer.from(base64Text, 'base64');
 }
 
-async function joinByScanning(page, scannedText) {
-  await getButton(page, /^I have an invite/).click();
-  await getButton(page, 'Scan QR').click();
-  await getButton(page, 'Continue').click();
-  await scanQrCode(page, scannedText);
-  await getButton(page, 'Join').click();
-}
-
 test('acceptance 2: sharing is blocked with a prompt to publish a starter story', async ({
   backend,
   openApp,
@@ -43,7 +36,7 @@ test('acceptance 2: sharing is blocked with a prompt to publish a starter story'
   const team = await backend.createTeam({ stories: [] });
   const page = await openApp({ account: team.goer });
 
-  await getButton(page, 'Invite').click();
+  await pressButton(page, 'Invite');
 
   await expect(
     page.getByText('Publish a starter story before you invite'),
@@ -78,8 +71,8 @@ test.describe('a team with stories', () => {
     const goerPage = await openApp({ account: team.goer });
     const senderPage = await openApp({ account: senderAccount });
     await openInvite(goerPage);
-    await getButton(goerPage, 'Share card').click();
-    await getButton(goerPage, 'Share or print').click();
+    await pressButton(goerPage, 'Share card');
+    await pressButton(goerPage, 'Share or print');
 
     await joinByScanning(
       senderPage,
@@ -96,8 +89,8 @@ test.describe('a team with stories', () => {
     const goerPage = await openApp({ account: team.goer });
     await openInvite(goerPage);
 
-    await getButton(goerPage, 'Regenerate code').click();
-    await getButton(goerPage, 'Regenerate').click();
+    await pressButton(goerPage, 'Regenerate code');
+    await pressButton(goerPage, 'Regenerate');
 
     await expect(goerPage.getByText('Your new code is ready')).toBeVisible();
     const newInvite = await backend.sendRequest(
@@ -123,8 +116,8 @@ test.describe('a team with stories', () => {
     await joinByScanning(senderPage, team.invite.url);
     await expect(senderPage.getByText('Waiting for approval')).toBeVisible();
 
-    await getButton(goerPage, /^1 person is waiting/).click();
-    await getButton(goerPage, 'Approve Joel').click();
+    await pressButton(goerPage, /^1 person is waiting/);
+    await pressButton(goerPage, 'Approve Joel');
 
     await getButton(senderPage, new RegExp(team.name)).first().click();
     await expect(senderPage.getByText(team.stories[0].steps[0])).toBeVisible();

@@ -1,13 +1,8 @@
 import { expect } from '@playwright/test';
 
-import {
-  getCodeField,
-  pressButton,
-  submitEmailAddress,
-} from './support/accounts';
-import { getButton, getField } from './support/authoring';
+import { getButton, getField, openTab, pressButton } from './support/controls';
 import { test } from './support/fixtures';
-import { getInviteCodeField } from './support/join';
+import { signInByEmail } from './support/signIn';
 import { openPrayerStep } from './support/storyWalk';
 
 const TEAM = { name: 'Harbor School' };
@@ -17,14 +12,6 @@ const STORY = {
   prayerPrompt: 'Pray for a second teacher.',
 };
 const NOTE = 'Praying for you and all forty of them.';
-
-async function signInByEmail(page, backend) {
-  const email = backend.createEmailAddress();
-  await pressButton(page, 'Continue with email');
-  await submitEmailAddress(page, email);
-  const { code } = await backend.readSignInEmail(email);
-  await getCodeField(page).fill(code);
-}
 
 async function createTeam(page) {
   await pressButton(page, "I'm on the field");
@@ -50,13 +37,13 @@ async function returnToPrayerActivity(page) {
   await pressButton(page, 'Back');
   await expect(getButton(page, 'Invite senders')).toBeVisible();
   await pressButton(page, 'Back');
-  await page.getByRole('tab', { name: 'Prayers' }).click();
+  await openTab(page, 'Prayers');
   await expect(page.getByText('No prayers yet')).toBeVisible();
 }
 
 async function joinTeam(page, inviteCode) {
   await pressButton(page, 'I have an invite');
-  await getInviteCodeField(page).pressSequentially(inviteCode);
+  await getField(page, 'Invite code').pressSequentially(inviteCode);
   await getField(page, 'Your name').fill('Ruth Calloway');
   await pressButton(page, 'Join');
 }

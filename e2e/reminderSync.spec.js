@@ -1,19 +1,15 @@
 import { expect } from '@playwright/test';
 
+import {
+  listScheduledNotifications,
+  setNotificationPermission,
+} from './support/device';
 import { test } from './support/fixtures';
-
-const listScheduled = (page) =>
-  page.evaluate(() => window.services.notifications.getScheduled());
 
 async function openAppWithReminders(openApp, options) {
   const page = await openApp(options);
-  await page.evaluate(() => {
-    const { appState, notifications } = window.services;
-    appState.setForeground(false);
-    notifications.setPermission('granted');
-    appState.setForeground(true);
-  });
-  await expect.poll(() => listScheduled(page)).not.toEqual([]);
+  await setNotificationPermission(page, 'granted');
+  await expect.poll(() => listScheduledNotifications(page)).not.toEqual([]);
   return page;
 }
 
@@ -41,6 +37,6 @@ test('a snooze on one device reaches another, on its own wall clock', async ({
   });
 
   await expect
-    .poll(() => listScheduled(tablet))
+    .poll(() => listScheduledNotifications(tablet))
     .toMatchObject([{ timestamp: Date.parse('2099-01-02T08:00+09:00') }]);
 });

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { restartApp, startSession } from './support/app';
-import { getButton, getField } from './support/authoring';
+import { getField, pressButton } from './support/controls';
 import { test } from './support/fixtures';
 import { setOffline } from './support/network';
 import { getTeamCover, openPrayerStep } from './support/storyWalk';
@@ -21,7 +21,7 @@ test.beforeEach(async ({ backend, openApp }) => {
 async function prayWithNote() {
   await openPrayerStep(page, team);
   await getField(page, 'Note').fill(NOTE);
-  await getButton(page, 'I prayed').click();
+  await pressButton(page, 'I prayed');
   await expect(page.getByText('Your prayer is saved')).toBeVisible();
 }
 
@@ -57,9 +57,9 @@ test("acceptance 3: a new sender walks starter story 1's steps, then its prayer 
 
   await getTeamCover(page, team).click();
   await expect(page.getByText(steps[0])).toBeVisible();
-  await getButton(page, 'Next').click();
+  await pressButton(page, 'Next');
   await expect(page.getByText(steps[1])).toBeVisible();
-  await getButton(page, 'Next').click();
+  await pressButton(page, 'Next');
 
   await expect(page.getByText(prayerPrompt)).toBeVisible();
 });
@@ -85,7 +85,7 @@ test("acceptance 5: one sender's note reaches no screen or response of another",
   await openPrayerStep(otherPage, team);
   await readScreen();
   for (const buttonName of ['Close', 'All stories from Hannah']) {
-    await getButton(otherPage, buttonName).click();
+    await pressButton(otherPage, buttonName);
     await readScreen();
   }
   await otherPage.unrouteAll({ behavior: 'wait' });
@@ -103,7 +103,7 @@ test('acceptance 9: a walk completed in airplane mode is confirmed, and stored o
 
   await reconnectAndSync();
 
-  expect(await listNotesOnServer(backend)).toEqual([NOTE]);
+  await expect.poll(() => listNotesOnServer(backend)).toEqual([NOTE]);
 });
 
 test('acceptance 9: a walk between two restarts in airplane mode is stored once', async ({
@@ -116,13 +116,13 @@ test('acceptance 9: a walk between two restarts in airplane mode is stored once'
 
   await reconnectAndSync();
 
-  expect(await listNotesOnServer(backend)).toEqual([NOTE]);
+  await expect.poll(() => listNotesOnServer(backend)).toEqual([NOTE]);
 });
 
 test.describe('a sender who is first asked for permission after a prayer', () => {
   test.beforeEach(async () => {
     await prayWithNote();
-    await getButton(page, 'Allow notifications').click();
+    await pressButton(page, 'Allow notifications');
     await expect(getTeamCover(page, team)).toBeVisible();
   });
 

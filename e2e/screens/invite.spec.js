@@ -1,11 +1,24 @@
 import { expect } from '@playwright/test';
 
-import { getButton } from '../support/authoring';
 import { captureScreen } from '../support/captureScreen';
+import {
+  closeSheet,
+  getButton,
+  getField,
+  pressButton,
+  scrollToText,
+  selectOption,
+} from '../support/controls';
 import { test } from '../support/fixtures';
-import { failRequests, holdRequests, setOffline } from '../support/network';
+import {
+  failRequests,
+  holdRequests,
+  setOffline,
+  stubRequests,
+} from '../support/network';
 
 const INVITE_ENDPOINT = 'GET /teams/{teamId}/invite';
+const MEMBERS_ENDPOINT = 'GET /teams/{teamId}/members';
 const SENDER_NAMES = [
   'Ruth Calloway',
   'Daniel Kim',
@@ -14,48 +27,40 @@ const SENDER_NAMES = [
   '佐藤 恵',
 ];
 
-async function captureAtText(page, text, name) {
-  await page
-    .getByText(text)
-    .filter({ visible: true })
-    .last()
-    .scrollIntoViewIfNeeded();
-  await captureScreen(page, name);
-}
-
-async function closeSheet(page, buttonName) {
-  await getButton(page.getByRole('dialog'), buttonName).click();
-  await expect(page.getByRole('dialog')).toBeHidden();
-}
-
 test('Invite', async ({ backend, openApp }) => {
   const team = await backend.createTeam();
   await backend.createSender(team);
   const page = await openApp({ account: team.goer });
+  await stubRequests(page, INVITE_ENDPOINT, {
+    ...team.invite,
+    code: 'K7MQ4XRA',
+    url: 'https://alongside.example/join#K7MQ4XRA',
+    uses: 1,
+  });
   const releaseInvite = await holdRequests(page, INVITE_ENDPOINT);
-  await getButton(page, 'Invite').click();
-  await captureAtText(page, 'Invite senders', 'Invite, loading');
+  await pressButton(page, 'Invite');
+  await captureScreen(page, 'Invite, loading', 'Invite senders');
 
   releaseInvite();
-  await expect(page.getByText('Newest: Ruth Calloway')).toBeVisible();
-  await captureScreen(page, 'Invite');
+  await captureScreen(page, 'Invite', 'Newest: Ruth Calloway');
 
-  await getButton(page, 'Full screen').click();
-  await captureAtText(page, "Can't scan?", 'Full-screen QR');
+  await pressButton(page, 'Full screen');
+  await captureScreen(page, 'Full-screen QR', "Can't scan?");
 
-  await getButton(page, 'Close').click();
-  await getButton(page, 'Share card').click();
-  await captureAtText(page, 'Invite card', 'Invite card');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Share card');
+  await captureScreen(page, 'Invite card', 'Invite card');
 
-  await getButton(page, 'Close').click();
-  await captureAtText(page, 'Regenerate code', 'Invite, settings');
+  await pressButton(page, 'Close');
+  await scrollToText(page, 'Regenerate code');
+  await captureScreen(page, 'Invite, settings', 'Regenerate code');
 
-  await getButton(page, /^Limit/).click();
-  await captureAtText(page, 'How many can join?', 'Invite limit');
+  await pressButton(page, /^Limit/);
+  await captureScreen(page, 'Invite limit', 'How many can join?');
 
   await closeSheet(page, 'Cancel');
-  await getButton(page, 'Regenerate code').click();
-  await captureAtText(page, 'Regenerate the code?', 'Regenerate');
+  await pressButton(page, 'Regenerate code');
+  await captureScreen(page, 'Regenerate', 'Regenerate the code?');
 });
 
 test('Invite with a full code and the longest names', async ({
@@ -70,34 +75,47 @@ test('Invite with a full code and the longest names', async ({
   await backend.createSender(team);
   const page = await openApp({ account: team.goer });
   const restoreInvite = await failRequests(page, INVITE_ENDPOINT);
-  await getButton(page, 'Invite').click();
-  await captureAtText(page, "This didn't load", 'Invite, error');
+  await pressButton(page, 'Invite');
+  await captureScreen(page, 'Invite, error', "This didn't load");
 
-  await restoreInvite();
   await setOffline(page, true);
-  await captureAtText(page, "isn't kept on this phone", 'Invite, offline');
+  await restoreInvite();
+  await captureScreen(page, 'Invite, offline', "isn't kept on this phone");
 
   await setOffline(page, false);
   await page.getByRole('switch', { name: 'Show my name and team' }).click();
-  await captureAtText(page, 'Your invite code is full', 'Invite, full');
+  await scrollToText(page, 'Your invite code is full');
+  await captureScreen(page, 'Invite, full', 'Your invite code is full');
 
-  await getButton(page, 'Full screen').click();
-  await captureAtText(page, "Can't scan?", 'Full-screen QR, named and full');
+  await pressButton(page, 'Full screen');
+  await captureScreen(page, 'Full-screen QR, named and full', "Can't scan?");
 
-  await getButton(page, 'Close').click();
-  await getButton(page, 'Share card').click();
-  await captureAtText(page, 'Invite card', 'Invite card, named');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Share card');
+  await captureScreen(page, 'Invite card, named', 'Invite card');
 });
 
 test('Invite and Members of a new team', async ({ backend, openApp }) => {
   const team = await backend.createTeam({ stories: [] });
   const page = await openApp({ account: team.goer });
-  await getButton(page, 'Invite').click();
-  await captureAtText(page, 'A story comes first', 'Invite, blocked');
+  await pressButton(page, 'Invite');
+  await captureScreen(page, 'Invite, blocked', 'A story comes first');
 
-  await getButton(page, 'Back').click();
-  await getButton(page, /^Members/).click();
-  await captureAtText(page, 'They appear here as they join', 'Members, empty');
+  await pressButton(page, 'Back');
+  const restoreMembers = await failRequests(page, MEMBERS_ENDPOINT);
+  const releaseMembers = await holdRequests(page, MEMBERS_ENDPOINT);
+  await pressButton(page, /^Members/);
+  await captureScreen(page, 'Members, loading', 'Only you can see');
+
+  releaseMembers();
+  await captureScreen(page, 'Members, error', "This didn't load");
+
+  await restoreMembers();
+  await selectOption(page, 'Waiting');
+  await captureScreen(page, 'Waiting list, empty', 'Nobody is waiting');
+
+  await selectOption(page, 'Senders');
+  await captureScreen(page, 'Members, empty', 'They appear here as they join');
 });
 
 test('Members', async ({ backend, openApp }) => {
@@ -106,25 +124,32 @@ test('Members', async ({ backend, openApp }) => {
     await backend.createSender(team, { displayName });
   }
   const page = await openApp({ account: team.goer });
-  await getButton(page, 'Invite').click();
-  await getButton(page, /Review the waiting list/).click();
-  await captureAtText(page, 'Daniel Kim', 'Waiting list');
+  await pressButton(page, 'Invite');
+  await pressButton(page, /Review the waiting list/);
+  await captureScreen(page, 'Waiting list', 'Daniel Kim');
 
-  await getButton(page, 'Decline Daniel Kim').click();
+  await pressButton(page, 'Decline Daniel Kim');
+  await captureScreen(page, 'Decline', 'Decline Daniel Kim?');
+
   await closeSheet(page, 'Decline');
-  await getButton(page, 'Dismiss').click();
+  await pressButton(page, 'Dismiss');
   await expect(getButton(page, 'Decline Daniel Kim')).toBeHidden();
-  await getButton(page, 'Approve all').click();
-  await captureAtText(page, 'Approve 4 people?', 'Approve all');
+  await pressButton(page, 'Approve all');
+  await captureScreen(page, 'Approve all', 'Approve 4 people?');
 
   await closeSheet(page, 'Approve');
-  await getButton(page, 'Dismiss').click();
-  await page.getByRole('radio', { name: 'Removed' }).click();
-  await captureAtText(page, 'Allow back', 'Removed people');
+  await pressButton(page, 'Dismiss');
+  await selectOption(page, 'Removed');
+  await captureScreen(page, 'Removed people', 'Allow back');
 
-  await page.getByRole('radio', { name: 'Senders' }).click();
-  await captureAtText(page, /^Joined/, 'Members');
+  await selectOption(page, 'Senders');
+  await captureScreen(page, 'Members', /^Joined/);
 
-  await getButton(page, 'Remove Ruth Calloway').click();
-  await captureAtText(page, 'Remove Ruth Calloway?', 'Remove a sender');
+  await pressButton(page, 'Remove Ruth Calloway');
+  await page.getByRole('switch', { name: 'Also regenerate' }).click();
+  await captureScreen(page, 'Remove a sender', 'Remove Ruth Calloway?');
+
+  await closeSheet(page, 'Cancel');
+  await getField(page, 'Search by name').fill('Zoe');
+  await captureScreen(page, 'Members, no match', 'Nobody by that name');
 });

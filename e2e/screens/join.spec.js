@@ -1,41 +1,31 @@
 import { expect } from '@playwright/test';
 
-import { pressButton } from '../support/accounts';
 import { captureScreen } from '../support/captureScreen';
+import { getField, pressButton } from '../support/controls';
+import { openLink, scanQrCode } from '../support/device';
 import { test } from '../support/fixtures';
-import {
-  getInviteCodeField,
-  getNameField,
-  NOT_ACTIVE_MESSAGE,
-  openLink,
-  scanQrCode,
-} from '../support/join';
+import { NOT_ACTIVE_MESSAGE } from '../support/join';
 import { failRequests, holdRequests, setOffline } from '../support/network';
 
-async function captureWithText(page, text, name) {
-  await expect(page.getByText(text)).toBeVisible();
-  await captureScreen(page, name);
-}
-
-test('Join: entering a code', async ({ backend, openApp }) => {
+test('Join, entering a code', async ({ backend, openApp }) => {
   const page = await openApp({ account: await backend.createAccount() });
-  const codeField = getInviteCodeField(page);
-  await page.getByRole('button', { name: 'I have an invite' }).click();
-  await captureWithText(page, 'No code yet?', 'Join');
+  const codeField = getField(page, 'Invite code');
+  await pressButton(page, 'I have an invite');
+  await captureScreen(page, 'Join', 'No code yet?');
 
   await codeField.fill('K7M0 4');
-  await captureWithText(page, 'Check the 0', 'Join: malformed code');
+  await captureScreen(page, 'Join, malformed code', 'Check the 0');
 
   const releaseRequests = await holdRequests(page, 'POST /codes/preview');
   await codeField.fill('K7MO 4XRA');
-  await captureWithText(page, 'Checking your code', 'Join: checking');
+  await captureScreen(page, 'Join, checking', 'Checking your code');
 
   releaseRequests();
-  await captureWithText(page, NOT_ACTIVE_MESSAGE, 'Join: not active');
+  await captureScreen(page, 'Join, not active', NOT_ACTIVE_MESSAGE);
 
   await failRequests(page, 'POST /codes/preview');
   await codeField.fill('K7MQ 4XRA');
-  await captureWithText(page, "We couldn't check", 'Join: server error');
+  await captureScreen(page, 'Join, server error', "We couldn't check");
 
   await failRequests(page, 'POST /codes/preview', {
     status: 429,
@@ -43,40 +33,40 @@ test('Join: entering a code', async ({ backend, openApp }) => {
     retryAfterSeconds: 2500,
   });
   await pressButton(page, 'Retry');
-  await captureWithText(page, 'Too many tries', 'Join: too many attempts');
+  await captureScreen(page, 'Join, too many attempts', 'Too many tries');
 
   await setOffline(page, true);
-  await captureWithText(page, 'Joining needs a connection', 'Join: offline');
+  await captureScreen(page, 'Join, offline', 'Joining needs a connection');
 });
 
-test('Join: previews', async ({ backend, openApp }) => {
+test('Join, previews', async ({ backend, openApp }) => {
   const team = await backend.createTeam();
   const ownTeam = await backend.createTeam({
     name: 'Oasis Language School',
     goerName: 'Tom',
   });
   const approvalTeam = await backend.createTeam({
-    name: 'Harbour Friends',
+    name: 'Harbor Friends',
     goerName: 'Mei',
     invite: { requiresApproval: true },
   });
   await backend.joinTeam(ownTeam.goer, approvalTeam);
   const page = await openApp({ account: ownTeam.goer, link: team.invite.url });
-  await captureWithText(page, 'Hannah invited you', 'Join: preview');
+  await captureScreen(page, 'Join, preview', 'Hannah invited you');
 
   await openLink(page, ownTeam.invite.url);
-  await captureWithText(page, 'This is your own code', 'Join: own team');
+  await captureScreen(page, 'Join, own team', 'This is your own code');
 
   await openLink(page, approvalTeam.invite.url);
-  await captureWithText(page, 'Almost there', 'Join: waiting for approval');
+  await captureScreen(page, 'Join, waiting for approval', 'Almost there');
 
   await pressButton(page, 'Back');
   await backend.joinTeam(ownTeam.goer, team);
   await openLink(page, team.invite.url);
-  await captureWithText(page, 'already on this team', 'Join: already a member');
+  await captureScreen(page, 'Join, already a member', 'already on this team');
 });
 
-test('Join: an account without a name', async ({ backend, openApp }) => {
+test('Join, an account without a name', async ({ backend, openApp }) => {
   const team = await backend.createTeam();
   const longNameTeam = await backend.createTeam({
     name: 'The Northern Highlands Mothers and Children Community Clinic',
@@ -87,39 +77,39 @@ test('Join: an account without a name', async ({ backend, openApp }) => {
     account: await backend.createAccount(),
     link: team.invite.url,
   });
-  await captureWithText(page, 'Hannah invited you', 'Join: name field');
+  await captureScreen(page, 'Join, name field', 'Hannah invited you');
 
   await openLink(page, longNameTeam.invite.url);
   await expect(page.getByText('approves each person')).toBeVisible();
   await pressButton(page, 'Join');
-  await captureWithText(page, 'Add your name', 'Join: longest names');
+  await captureScreen(page, 'Join, longest names', 'Add your name');
 
-  await getNameField(page).fill('Ruth Calloway');
+  await getField(page, 'Your name').fill('Ruth Calloway');
   await setOffline(page, true);
   await pressButton(page, 'Join');
-  await captureWithText(page, 'needs a connection', 'Join: failed join');
+  await captureScreen(page, 'Join, failed join', 'needs a connection');
 });
 
 test('Scanner', async ({ backend, openApp }) => {
   const page = await openApp({ account: await backend.createAccount() });
-  await page.getByRole('button', { name: 'I have an invite' }).click();
+  await pressButton(page, 'I have an invite');
   await pressButton(page, 'Scan QR');
-  await captureWithText(page, 'No picture is kept', 'Scanner: explanation');
+  await captureScreen(page, 'Scanner, explanation', 'No picture is kept');
 
   await pressButton(page, 'Continue');
-  await captureWithText(page, 'inside the frame', 'Scanner');
+  await captureScreen(page, 'Scanner', 'inside the frame');
 
   await pressButton(page, 'Turn on the light');
   await scanQrCode(page, 'https://example.org/menu');
-  await captureWithText(page, "isn't an Alongside", 'Scanner: other QR code');
+  await captureScreen(page, 'Scanner, other QR code', "isn't an Alongside");
 
   await page.evaluate(() => window.services.camera.setUnavailable());
-  await captureWithText(page, "isn't available", 'Scanner: no camera');
+  await captureScreen(page, 'Scanner, no camera', "isn't available");
 
   await page.evaluate(() =>
     window.services.camera.setPermission('camera', 'denied'),
   );
   await pressButton(page, 'Close');
   await pressButton(page, 'Scan QR');
-  await captureWithText(page, 'is turned off', 'Scanner: permission denied');
+  await captureScreen(page, 'Scanner, permission denied', 'The camera is off');
 });

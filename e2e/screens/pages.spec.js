@@ -1,17 +1,15 @@
-import { expect } from '@playwright/test';
-
 import { captureScreen } from '../support/captureScreen';
 import { test } from '../support/fixtures';
 
-const PATHS_BY_PAGE_NAME = {
-  'Home page': '/',
-  'Invite page': '/join#K7MQ4XRA',
-  'Invite page, no code': '/join',
-  'Sign-in page': `/sign-in#${'a'.repeat(43)}`,
-  'Privacy page': '/privacy',
-  'Terms page': '/terms',
-  'Account deletion page': '/delete-account',
-};
+const PAGES = [
+  { name: 'Home page', path: '/', text: 'Stay close' },
+  { name: 'Invite page', path: '/join#K7MQ4XRA', text: 'K7MQ' },
+  { name: 'Sign-in page', path: '/sign-in#aB3_-x', text: 'Finish signing in' },
+  { name: 'Invite page, no code', path: '/join', text: 'Have your code ready' },
+  { name: 'Privacy page', path: '/privacy', text: 'What we store' },
+  { name: 'Terms page', path: '/terms', text: 'What you share' },
+  { name: 'Deletion page', path: '/delete-account', text: 'Without the app' },
+];
 
 test('Sign-in email', async ({ backend, page }) => {
   const email = backend.createEmailAddress();
@@ -20,15 +18,12 @@ test('Sign-in email', async ({ backend, page }) => {
 
   await page.setContent(html);
 
-  await expect(page.getByText(code, { exact: true })).toBeVisible();
-  await captureScreen(page, 'Sign-in email');
+  await captureScreen(page, 'Sign-in email', code);
 });
 
-for (const [name, path] of Object.entries(PATHS_BY_PAGE_NAME)) {
-  test(name, async ({ backend, page }) => {
+test('Web pages', async ({ backend, page }) => {
+  for (const { name, path, text } of PAGES) {
     await page.goto(backend.url + path);
-
-    await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
-    await captureScreen(page, name);
-  });
-}
+    await captureScreen(page, name, text);
+  }
+});

@@ -1,27 +1,27 @@
 import { expect } from '@playwright/test';
 
 import { restartApp, startSession } from '../support/app';
-import { getButton, getField } from '../support/authoring';
 import { captureScreen } from '../support/captureScreen';
+import {
+  getButton,
+  getField,
+  openTab,
+  pressButton,
+  selectOption,
+} from '../support/controls';
 import { test } from '../support/fixtures';
-import { failRequests, holdRequests, setOffline } from '../support/network';
+import { holdRequests, setOffline } from '../support/network';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
+const MINUTES_PER_DAY = 24 * 60;
 const LONG_TEAM_NAME =
-  'Friends of the Northern Highlands Mother and Child Programme';
+  'Friends of the Northern Highlands Mother and Infant Program';
 const LONG_SENDER_NAME = 'Margarethe Wolfeschlegelsteinhausen-Ōta';
 const LONG_TITLE =
   'What happened when the rains came three weeks before harvest';
 const LONG_NOTE = 'Thinking of you all 🙏 Мы молимся за вас. '.repeat(12);
 
-const openTab = (page, name) => page.getByRole('tab', { name }).click();
-
-async function captureWhenVisible(page, text, name) {
-  await expect(
-    page.getByText(text).filter({ visible: true }).last(),
-  ).toBeVisible();
-  await captureScreen(page, name);
-}
+const subtractMinutes = (minuteCount) =>
+  new Date(Date.now() - minuteCount * 60_000);
 
 async function createActiveTeam(backend) {
   const team = await backend.createTeam();
@@ -35,18 +35,23 @@ async function createActiveTeam(backend) {
       'Grace Soto',
     ].map((displayName) => backend.createSender(team, { displayName })),
   );
-  const earlierPrayers = [1, 4, 2, 0, 5, 3].flatMap((senderCount, dayIndex) =>
-    senders.slice(0, senderCount).map((sender) =>
+  const earlierPrayers = [3, 4, 2, 0, 5, 3].flatMap((senderCount, dayIndex) =>
+    senders.slice(0, senderCount).map((sender, senderIndex) =>
       backend.recordPrayer(sender, team.stories[dayIndex % 3], {
-        prayedAt: new Date(Date.now() - (dayIndex + 1) * DAY_MS),
+        prayedAt: subtractMinutes(
+          (dayIndex + 1) * (MINUTES_PER_DAY + 19) + senderIndex * 47,
+        ),
       }),
     ),
   );
   await Promise.all(earlierPrayers);
   await backend.recordPrayer(senders[2], update, {
     note: 'The kids prayed for you!',
+    prayedAt: subtractMinutes(163),
   });
-  await backend.recordPrayer(senders[1], team.stories[1]);
+  await backend.recordPrayer(senders[1], team.stories[1], {
+    prayedAt: subtractMinutes(52),
+  });
   await backend.recordPrayer(senders[0], update, {
     note: 'Praying for the clinic, and that you get real rest before Monday.',
   });
@@ -55,58 +60,54 @@ async function createActiveTeam(backend) {
 
 test('a new team', async ({ backend, openApp }) => {
   const page = await openApp({ account: await backend.createAccount() });
-  await getButton(page, /^I'm on the field/).click();
-  await captureWhenVisible(page, 'A nickname is fine', 'Create team');
+  await pressButton(page, /^I'm on the field/);
+  await captureScreen(page, 'Create team', 'A nickname is fine');
 
   await getField(page, 'Team name').fill('Hi');
-  await getButton(page, 'Create team').click();
-  await captureWhenVisible(
-    page,
-    'at least 3 characters',
-    'Create team, invalid',
-  );
+  await pressButton(page, 'Create team');
+  await captureScreen(page, 'Create team, invalid', 'at least 3 characters');
 
   await getField(page, 'Team name').fill('Highland Clinic');
   await getField(page, 'Your name').fill('Hannah');
-  await getButton(page, 'Create team').click();
+  await pressButton(page, 'Create team');
   await expect(
     page.getByRole('heading', { name: 'Starter set' }),
   ).toBeVisible();
-  await getButton(page, 'Back').click();
-  await captureWhenVisible(page, 'Three steps to begin', 'Team home, new');
+  await pressButton(page, 'Back');
+  await captureScreen(page, 'Team home, new', 'Three steps to begin');
 
-  await getButton(page, 'Rename team').click();
-  await captureWhenVisible(page, 'see this name', 'Rename team');
+  await pressButton(page, 'Rename team');
+  await captureScreen(page, 'Rename team', 'see this name');
 
-  await getButton(page, 'Cancel').click();
+  await pressButton(page, 'Cancel');
   await openTab(page, 'Prayers');
-  await captureWhenVisible(page, 'No prayers yet', 'Prayers, empty');
+  await captureScreen(page, 'Prayers, empty', 'No prayers yet');
 });
 
 test('an active team', async ({ backend, openApp }) => {
   const team = await createActiveTeam(backend);
   const page = await openApp({ account: team.goer });
-  await captureWhenVisible(page, 'prayers this week', 'Team home');
+  await captureScreen(page, 'Team home', 'prayers this week');
 
   await getButton(page, 'Updates').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'Team home, scrolled');
+  await captureScreen(page, 'Team home, scrolled', 'Latest prayers');
 
-  await getButton(page, 'See all').click();
-  await captureWhenVisible(page, 'Yesterday', 'Prayers');
+  await pressButton(page, 'See all');
+  await captureScreen(page, 'Prayers', /^(Today|Yesterday)$/);
 
-  await getButton(page, /note from Ruth/).click();
-  await captureWhenVisible(page, 'Report this note', 'Note options');
+  await pressButton(page, /note from Ruth/);
+  await captureScreen(page, 'Note options', 'Report this note');
 
-  await getButton(page, 'See all their prayers').click();
-  await captureWhenVisible(page, 'On your team since', 'Sender history');
+  await pressButton(page, 'See all their prayers');
+  await captureScreen(page, 'Sender history', 'On your team since');
 
-  await getButton(page, 'Back').click();
+  await pressButton(page, 'Back');
   await backend.postUpdate(team, { title: 'The roof is on' });
-  await getButton(page, 'Filter by story').click();
-  await captureWhenVisible(page, 'The roof is on', 'Story filter');
+  await pressButton(page, 'Filter by story');
+  await captureScreen(page, 'Story filter', 'The roof is on');
 
-  await page.getByRole('radio', { name: 'The roof is on' }).click();
-  await captureWhenVisible(page, 'yet for this story', 'Prayers, empty filter');
+  await selectOption(page, 'The roof is on');
+  await captureScreen(page, 'Prayers, empty filter', 'yet for this story');
 });
 
 test('the longest text', async ({ backend, openApp }) => {
@@ -126,54 +127,41 @@ test('the longest text', async ({ backend, openApp }) => {
   await backend.recordPrayer(deletedSender, removedUpdate);
   await backend.sendRequest('DELETE /me', { account: deletedSender });
   await backend.sendRequest(`DELETE /stories/${removedUpdate.id}`, { account });
-  await backend.sendRequest(`DELETE /memberships/${sender.membershipId}`, {
-    account,
-  });
+  await backend.removeSender(team, sender);
   await backend.sendRequest(`PATCH /teams/${team.id}/invite`, {
     account,
     data: { maxUses: 3, requiresApproval: true },
   });
   await backend.createSender(team);
   const page = await openApp({ account });
-  await captureWhenVisible(page, 'prayers this week', 'Team home, notices');
+  await captureScreen(page, 'Team home, notices', 'prayers this week');
 
   await openTab(page, 'Prayers');
-  await expect(page.getByRole('heading', { name: 'Today' })).toBeVisible();
+  await expect(page.getByTestId('activity-list')).toContainText(LONG_TITLE);
   await setOffline(page, true);
-  await captureWhenVisible(
-    page,
-    'No connection',
-    'Prayers, longest and offline',
-  );
+  await captureScreen(page, 'Prayers, longest and offline', "You're offline");
 
   await setOffline(page, false);
-  await getButton(page, new RegExp(`^${LONG_SENDER_NAME}`)).click();
-  await captureWhenVisible(
-    page,
-    'Removed from the team',
-    'Sender history, removed',
-  );
+  await pressButton(page, new RegExp(`^${LONG_SENDER_NAME}`));
+  await captureScreen(page, 'Sender history, removed', 'Removed from the team');
 });
 
 test('without data', async ({ backend, openApp }) => {
   const team = await backend.createTeam();
   const page = await openApp();
-  await failRequests(page, 'GET /activity');
-  const releaseRequests = await holdRequests(page, 'GET /activity');
+  const releaseRequests = await holdRequests(page, 'GET /activity', {
+    failsOnRelease: true,
+  });
   await startSession(page, team.goer);
-  await captureWhenVisible(page, team.name, 'Team home, loading');
+  await captureScreen(page, 'Team home, loading', team.name);
 
   releaseRequests();
-  await captureWhenVisible(
-    page,
-    "Your prayers didn't load",
-    'Team home, error',
-  );
+  await captureScreen(page, 'Team home, error', "Your prayers didn't load");
 
   await setOffline(page, true);
   await restartApp(page);
-  await captureWhenVisible(page, 'No connection', 'Team home, offline');
+  await captureScreen(page, 'Team home, offline', "You're offline");
 
   await openTab(page, 'Prayers');
-  await captureWhenVisible(page, "This didn't load", 'Prayers, error');
+  await captureScreen(page, 'Prayers, error', "This didn't load");
 });

@@ -3,12 +3,18 @@ import path from 'node:path';
 
 import { expect } from '@playwright/test';
 
-import { restartApp } from '../support/app';
-import { fillUpdateText, getButton, getField } from '../support/authoring';
+import { fillUpdateText } from '../support/authoring';
 import { captureScreen } from '../support/captureScreen';
+import {
+  getButton,
+  getField,
+  pressButton,
+  scrollToText,
+} from '../support/controls';
 import { test } from '../support/fixtures';
 import { failRequests, setOffline } from '../support/network';
 import { getTeamCover, openPrayerStep } from '../support/storyWalk';
+import { createSenderWithStretch, openAppAt } from '../support/stretches';
 
 const LANDSCAPE_PHOTO_PATH = path.join(__dirname, '../support/landscape.jpg');
 
@@ -18,43 +24,38 @@ const buildText = (length) =>
     .slice(0, length)
     .trim();
 
-async function captureWhenVisible(page, text, name) {
-  await expect(
-    page.getByText(text).filter({ visible: true }).first(),
-  ).toBeVisible();
-  await captureScreen(page, name);
-}
-
 test('Covers and a starter story', async ({ backend, openApp }) => {
-  const team = await backend.createTeam();
+  const { account, team } = await createSenderWithStretch(backend, {
+    prayedDates: ['2099-03-02', '2099-03-03', '2099-03-04', '2099-03-05'],
+    teamOptions: { stories: [{}] },
+  });
   const otherTeam = await backend.createTeam({
     name: 'Oasis Language School',
     goerName: 'Tom',
-    stories: [{ title: 'Learning to listen', scene: 'desert' }],
+    stories: [{}],
   });
-  const sender = await backend.createSender(team);
-  await backend.joinTeam(sender, otherTeam);
-  await backend.createStretch(sender, team);
-  await backend.postUpdate(otherTeam, { scene: 'desert' });
-  const page = await openApp({ account: sender });
-  await page.evaluate(() => {
-    const { appState, notifications } = window.services;
-    appState.setForeground(false);
-    notifications.setPermission('granted');
-    appState.setForeground(true);
+  await backend.joinTeam(account, otherTeam);
+  await backend.postUpdate(otherTeam, {
+    title: 'Twelve new students',
+    scene: 'desert',
   });
-  await captureWhenVisible(page, 'New update', 'Covers');
+  const page = await openAppAt(openApp, { account, now: '2099-03-06T07:00Z' });
+  await captureScreen(page, 'Covers', 'New update');
 
   await getTeamCover(page, team).click();
-  await getButton(page, 'Next').click();
-  await captureWhenVisible(page, team.stories[0].steps[1], 'Story walk');
+  await pressButton(page, 'Next');
+  await captureScreen(page, 'Story walk', team.stories[0].steps[1]);
 
-  await getButton(page, 'Next').click();
-  await captureWhenVisible(page, 'How to pray', 'How to pray');
+  await pressButton(page, 'Next');
+  await getField(page, 'Note').fill(
+    'Praying for you this morning. We are so proud of you.',
+  );
+  await getField(page, 'Note').blur();
+  await captureScreen(page, 'How to pray', 'How to pray');
 
   await setOffline(page, true);
-  await getButton(page, 'I prayed').click();
-  await captureWhenVisible(page, 'Your prayer is saved', 'Saved offline');
+  await pressButton(page, 'I prayed');
+  await captureScreen(page, 'Saved offline', 'Your prayer is saved');
 });
 
 test('Updates and the story list', async ({ backend, openApp }) => {
@@ -75,30 +76,29 @@ test('Updates and the story list', async ({ backend, openApp }) => {
 
   const restoreMedia = await failRequests(page, 'GET /media/{key}/full.jpg');
   await getTeamCover(page, team).click();
-  await captureWhenVisible(page, "The photo didn't load", 'Photo failed');
+  await captureScreen(page, 'Photo failed', "The photo didn't load");
 
   await restoreMedia();
-  await getButton(page, 'Retry').click();
+  await pressButton(page, 'Retry');
   await expect(page.getByTestId('walk-picture')).toBeVisible();
-  await captureScreen(page, 'Landscape photo');
+  await captureScreen(page, 'Landscape photo', 'After nine days');
 
-  await getButton(page, 'Close').click();
-  await getButton(page, 'All stories from Hannah').click();
-  await captureWhenVisible(page, 'Get to know Hannah', 'Story list');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'All stories from Hannah');
+  await captureScreen(page, 'Story list', 'Get to know Hannah');
 
   await page.getByRole('button', { name: video.title }).click();
   await expect(getButton(page, 'Play video')).toBeVisible();
-  await captureScreen(page, 'Video update');
+  await captureScreen(page, 'Video update', 'A quick look inside');
 
-  await getButton(page, 'Report this story').click();
-  await expect(getButton(page, 'Cancel')).toBeVisible();
-  await captureScreen(page, 'Report a story');
+  await pressButton(page, 'Report this story');
+  await captureScreen(page, 'Report a story', 'Report this story?');
 
-  await getButton(page, 'Cancel').click();
+  await pressButton(page, 'Cancel');
   await backend.sendRequest(`DELETE /stories/${video.id}`, {
     account: team.goer,
   });
-  await captureWhenVisible(page, "This story isn't available", 'Story removed');
+  await captureScreen(page, 'Story removed', "This story isn't available");
 });
 
 test('Longest text', async ({ backend, openApp }) => {
@@ -118,14 +118,14 @@ test('Longest text', async ({ backend, openApp }) => {
 
   await openPrayerStep(page, team);
   await getField(page, 'Note').fill(buildText(510));
-  await page.getByText('510 / 500').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'Note too long');
+  await scrollToText(page, '510 / 500');
+  await captureScreen(page, 'Note too long', '510 / 500');
 
-  await getButton(page, 'Previous step').click();
-  await captureWhenVisible(page, 'Know the work', 'Longest step');
+  await pressButton(page, 'Previous step');
+  await captureScreen(page, 'Longest step', 'Know the work');
 
-  await getButton(page, 'Close').click();
-  await captureWhenVisible(page, 'unfinished note', 'Longest cover');
+  await pressButton(page, 'Close');
+  await captureScreen(page, 'Longest cover', 'unfinished note');
 });
 
 test('Covers without stories', async ({ backend, openApp }) => {
@@ -144,7 +144,7 @@ test('Covers without stories', async ({ backend, openApp }) => {
     account: closedTeam.goer,
     data: { title, steps, prayerPrompt, scene, status: 'draft' },
   });
-  await captureWhenVisible(page, 'No stories yet', 'Waiting and no stories');
+  await captureScreen(page, 'Waiting and no stories', 'No stories yet');
 
   await backend.sendRequest(`DELETE /memberships/${sender.membershipId}`, {
     account: sender,
@@ -152,26 +152,23 @@ test('Covers without stories', async ({ backend, openApp }) => {
   await backend.sendRequest('DELETE /me', { account: closedTeam.goer });
   await expect(page.getByText('This team has closed')).toBeVisible();
   const restoreTeams = await failRequests(page, 'GET /teams');
-  await restartApp(page);
-  await captureWhenVisible(
-    page,
-    "couldn't check",
-    'Closed team and failed refresh',
-  );
+  await setOffline(page, true);
+  await setOffline(page, false);
+  await captureScreen(page, 'Closed team and failed refresh', "couldn't check");
 
   await restoreTeams();
-  await getButton(page, 'Dismiss this cover').click();
-  await getButton(page, 'Dismiss team').click();
-  await captureWhenVisible(page, 'Ask your goer', 'Covers empty');
+  await pressButton(page, 'Dismiss this cover');
+  await pressButton(page, 'Dismiss team');
+  await captureScreen(page, 'Covers empty', 'Ask your goer');
 });
 
 test("A goer's preview", async ({ backend, openApp }) => {
   const team = await backend.createTeam({ stories: [{}] });
   const page = await openApp({ account: team.goer });
 
-  await getButton(page, 'Post update').click();
+  await pressButton(page, 'Post update');
   await fillUpdateText(page);
-  await getButton(page, 'Preview').click();
-  await getButton(page, 'Next').click();
-  await captureWhenVisible(page, 'Close preview', 'Preview');
+  await pressButton(page, 'Preview');
+  await pressButton(page, 'Next');
+  await captureScreen(page, 'Preview', 'Close preview');
 });

@@ -110,6 +110,12 @@ export class Backend {
     return account;
   }
 
+  removeSender(team, { membershipId }) {
+    return this.sendRequest(`DELETE /memberships/${membershipId}`, {
+      account: team.goer,
+    });
+  }
+
   async postUpdate(team, { mediaType, ...fields } = {}) {
     const mediaKey =
       mediaType && (await this.uploadMedia(team.goer, mediaType));

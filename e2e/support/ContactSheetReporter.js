@@ -4,6 +4,7 @@ import path from 'node:path';
 import { chromium } from '@playwright/test';
 
 import { launchOptions } from './chromium';
+import { renderFigures } from './renderFigures';
 import { SCREEN_VARIANTS } from './screenVariants';
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
@@ -11,7 +12,7 @@ const SCREENS_PER_SHEET = 10;
 const SHEET_HTML = `
   <style>
     body { display: flex; flex-wrap: wrap; gap: 14px; width: fit-content; max-width: 1856px; margin: 0; padding: 16px; background: #3b4348; }
-    figure { display: flex; flex-direction: column; justify-content: end; width: 360px; margin: 0; }
+    figure { display: flex; flex-direction: column-reverse; width: 360px; margin: 0; }
     figcaption { padding-bottom: 6px; color: white; font: 600 18px sans-serif; }
   </style>`;
 
@@ -29,18 +30,6 @@ function listScreens(fileSuite, variantName) {
     }));
 }
 
-/** Runs in the page. */
-async function renderFigures(screens) {
-  const figures = screens.map(({ name, base64 }) => {
-    const figure = document.createElement('figure');
-    figure.innerHTML = `<figcaption></figcaption><img src="data:image/png;base64,${base64}">`;
-    figure.firstChild.textContent = name;
-    return figure;
-  });
-  document.body.replaceChildren(...figures);
-  await Promise.all([...document.images].map((image) => image.decode()));
-}
-
 async function saveVariant(page, screens, variantPath) {
   fs.mkdirSync(variantPath, { recursive: true });
   for (const { name, base64 } of screens) {
@@ -52,10 +41,13 @@ async function saveVariant(page, screens, variantPath) {
   }
   for (let index = 0; index < screens.length; index += SCREENS_PER_SHEET) {
     const sheetPath = `${variantPath}-${index / SCREENS_PER_SHEET + 1}.png`;
-    await page.evaluate(
-      renderFigures,
-      screens.slice(index, index + SCREENS_PER_SHEET),
-    );
+    const figures = screens
+      .slice(index, index + SCREENS_PER_SHEET)
+      .map(({ name, base64 }) => ({
+        caption: name,
+        url: `data:image/png;base64,${base64}`,
+      }));
+    await page.locator('body').evaluate(renderFigures, figures);
     await page.locator('body').screenshot({ path: sheetPath });
     process.stdout.write(`${sheetPath}\n`);
   }

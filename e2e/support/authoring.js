@@ -2,15 +2,10 @@ import path from 'node:path';
 
 import { expect } from '@playwright/test';
 
+import { getButton, getField, pickFile } from './controls';
 import { UPDATE } from './sampleContent';
 
 export const LONG_VIDEO_PATH = path.join(__dirname, '90-seconds.mp4');
-
-export const getButton = (page, name) =>
-  page.getByRole('button', { name, exact: true });
-
-export const getField = (page, name) =>
-  page.getByRole('textbox', { name, exact: true });
 
 export async function fillUpdateText(page) {
   await getField(page, 'Title').fill(UPDATE.title);
@@ -20,8 +15,6 @@ export async function fillUpdateText(page) {
 
 /** Picks `filePath` from the open media sheet. `mediaType` is `photo` or `video`. */
 export async function chooseMediaFile(page, mediaType, filePath) {
-  const chooserPromise = page.waitForEvent('filechooser');
-  await getButton(page, new RegExp(`^Choose a ${mediaType}`)).click();
-  await (await chooserPromise).setFiles(filePath);
+  await pickFile(page, new RegExp(`^Choose a ${mediaType}`), filePath);
   await expect(getButton(page, `Change ${mediaType}`)).toBeEnabled();
 }

@@ -1,11 +1,10 @@
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect, test } from '@playwright/test';
 
+import { findAccessibilityViolations } from './accessibility';
+import { getVisibleText } from './controls';
 import { scaleText } from './scaleText';
 import { SCREEN_VARIANTS } from './screenVariants';
 
-const AUDITED_VARIANT_NAMES = ['light', 'dark'];
-const FAILING_IMPACTS = ['serious', 'critical'];
 // One frame each for the browser's change event, React's render and `onLayout` handlers.
 const RENDER_FRAME_COUNT = 3;
 
@@ -31,44 +30,33 @@ async function applyVariant(page, { colorScheme, viewport, fontScale }) {
   await page.evaluate(scaleText, fontScale);
 }
 
-async function findAccessibilityViolations(page) {
-  // Legacy mode runs in the page itself instead of opening a second one.
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .options({ resultTypes: ['violations'] })
-    .analyze();
-  return violations
-    .filter(({ impact }) => FAILING_IMPACTS.includes(impact))
-    .flatMap(({ id, nodes }) =>
-      nodes.map(({ html, failureSummary }) => ({ id, html, failureSummary })),
-    );
+async function attachScreenshots(page, name) {
+  for (const [variantName, variant] of Object.entries(SCREEN_VARIANTS)) {
+    await applyVariant(page, variant);
+    await waitForRender(page);
+    await test.info().attach(`${variantName}/${name}`, {
+      body: await page.screenshot(),
+      contentType: 'image/png',
+    });
+  }
+  await applyVariant(page, SCREEN_VARIANTS.light);
 }
 
 /**
- * Fails the test on a serious or critical axe finding in light or dark. Under `npm run screenshots`
- * it also attaches an image of each variant, which ContactSheetReporter saves.
+ * Waits for `expectedText`, and fails the test on a serious or critical axe finding in dark or
+ * light. Under `npm run screenshots` it also attaches an image of each variant, which
+ * ContactSheetReporter saves.
  */
-export async function captureScreen(page, name) {
-  const { savesScreenshots } = test.info().config.metadata;
-  const variantNames = savesScreenshots
-    ? Object.keys(SCREEN_VARIANTS)
-    : AUDITED_VARIANT_NAMES;
-
-  for (const variantName of variantNames) {
-    await applyVariant(page, SCREEN_VARIANTS[variantName]);
-    if (AUDITED_VARIANT_NAMES.includes(variantName)) {
-      const violations = await findAccessibilityViolations(page);
-      expect.soft(violations, `axe on "${name}" (${variantName})`).toEqual([]);
-    }
-    if (savesScreenshots) {
-      await waitForRender(page);
-      await test
-        .info()
-        .attach(`${variantName}/${name}`, {
-          body: await page.screenshot(),
-          contentType: 'image/png',
-        });
-    }
+export async function captureScreen(page, name, expectedText) {
+  await expect(getVisibleText(page, expectedText)).toBeVisible();
+  // Light is last, because the test continues in it.
+  for (const colorScheme of ['dark', 'light']) {
+    await page.emulateMedia({ colorScheme });
+    await waitForRender(page);
+    const violations = await findAccessibilityViolations(page);
+    expect.soft(violations, `axe on "${name}" (${colorScheme})`).toEqual([]);
   }
-  await applyVariant(page, SCREEN_VARIANTS.light);
+  if (test.info().config.metadata.savesScreenshots) {
+    await attachScreenshots(page, name);
+  }
 }

@@ -1,4 +1,4 @@
-import which from 'which';
+const which = require('which');
 
 const EXECUTABLE_NAMES = [
   'chromium',
@@ -6,6 +6,28 @@ const EXECUTABLE_NAMES = [
   'google-chrome',
   '/Applications/Chromium.app/Contents/MacOS/Chromium',
   '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
+];
+
+const DISABLED_FEATURES = [
+  // Each starts a renderer process per browser context, about 1 CPU-second in all.
+  'SpareRendererForSitePerProcess',
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // Chromium reads only the last --disable-features, so these repeat Playwright's own. They
+  // prevent requests to Google, and changes to navigation and painting.
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'ThirdPartyStoragePartitioning',
 ];
 
 function findChromium() {
@@ -18,7 +40,11 @@ function findChromium() {
   return executablePath;
 }
 
-export const launchOptions = {
+exports.launchOptions = {
   executablePath: process.env.CHROMIUM_PATH || findChromium(),
-  args: ['--disable-background-networking', '--disable-gpu'],
+  args: [
+    '--disable-background-networking',
+    '--disable-gpu',
+    `--disable-features=${DISABLED_FEATURES.join()}`,
+  ],
 };

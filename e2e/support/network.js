@@ -1,4 +1,8 @@
 const OFFLINE_STORAGE_KEY = 'e2e.isOffline';
+const INJECTED_ERROR = {
+  code: 'service_unavailable',
+  detail: 'injected by the test',
+};
 
 const isApiUrl = (url) => url.origin === process.env.E2E_API_URL;
 const abortRoute = (route) => route.abort('internetdisconnected');
@@ -18,16 +22,27 @@ async function interceptRequests(page, endpoint, handleRoute) {
 }
 
 /** Leaves requests to `endpoint` unanswered until the returned function is called. */
-export async function holdRequests(page, endpoint) {
+export async function holdRequests(
+  page,
+  endpoint,
+  { failsOnRelease = false } = {},
+) {
   let releaseRequests;
   const release = new Promise((resolve) => {
     releaseRequests = resolve;
   });
   await interceptRequests(page, endpoint, async (route) => {
     await release;
-    await route.fallback();
+    await (failsOnRelease
+      ? route.fulfill({ status: 503, json: INJECTED_ERROR })
+      : route.fallback());
   });
   return releaseRequests;
+}
+
+/** Answers requests to `endpoint` with `json`, so that a screenshot shows no generated value. */
+export function stubRequests(page, endpoint, json) {
+  return interceptRequests(page, endpoint, (route) => route.fulfill({ json }));
 }
 
 /** Answers requests to `endpoint` with an API error until the returned function is called. */
@@ -36,11 +51,7 @@ export function failRequests(
   endpoint,
   { status = 503, ...errorFields } = {},
 ) {
-  const json = {
-    code: 'service_unavailable',
-    detail: 'injected by the test',
-    ...errorFields,
-  };
+  const json = { ...INJECTED_ERROR, ...errorFields };
   return interceptRequests(page, endpoint, (route) =>
     route.fulfill({ status, json }),
   );

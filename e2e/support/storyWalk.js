@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { getButton } from './authoring';
+import { getButton, pressButton } from './controls';
 
 export const getTeamCover = (page, team) =>
   getButton(page, new RegExp(`^${team.name}`));
@@ -10,7 +10,7 @@ export async function openPrayerStep(page, team, story = team.stories[0]) {
   await getTeamCover(page, team).click();
   for (const step of story.steps) {
     await expect(page.getByText(step)).toBeVisible();
-    await getButton(page, 'Next').click();
+    await pressButton(page, 'Next');
   }
   await expect(page.getByText(story.prayerPrompt)).toBeVisible();
 }

@@ -1,19 +1,9 @@
 import { startSession } from './app';
+import { pressButton } from './controls';
+import { setNotificationPermission, setNow } from './device';
 
 // A Monday. The server's clock does not move, so a stretch that starts then is always active there.
 const START_DATE = '2099-03-02';
-
-export const setNow = (page, instant) =>
-  page.evaluate((now) => window.services.clock.setNow(now), instant);
-
-/** Changes the permission in the system settings, and returns to the app. */
-const setNotificationPermission = (page, permissionStatus) =>
-  page.evaluate((status) => {
-    const { appState, notifications } = window.services;
-    appState.setForeground(false);
-    notifications.setPermission(status);
-    appState.setForeground(true);
-  }, permissionStatus);
 
 /** Signs `account` in on a new phone whose clock reads `now`. */
 export async function openAppAt(
@@ -27,11 +17,10 @@ export async function openAppAt(
   return page;
 }
 
-export const openStretch = (page) =>
-  page.getByRole('button', { name: /^Your stretch for/ }).click();
+export const openStretch = (page) => pressButton(page, /^Your stretch for/);
 
 export const openStretchSetup = (page) =>
-  page.getByRole('button', { name: /^Start a stretch for/ }).click();
+  pressButton(page, /^Start a stretch for/);
 
 /** Creates a sender with a stretch from START_DATE, and a prayer on each of `prayedDates`. */
 export async function createSenderWithStretch(

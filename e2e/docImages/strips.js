@@ -1,0 +1,73 @@
+/** The captures in each image of docs/images, as paths under build/screenshots, and their captions. */
+exports.STRIPS = {
+  overview: {
+    'walk/light/covers': 'Open a cover',
+    'walk/light/story-walk': 'Know the work',
+    'walk/light/how-to-pray': 'Pray, and leave a note',
+    'stretches/light/your-stretch': 'Keep a stretch that ends',
+    'team/light/team-home': 'See who prayed',
+  },
+  'sign-in': {
+    'accounts/light/welcome': 'Welcome',
+    'accounts/light/email': 'Email',
+    'accounts/light/number': 'Number',
+    'accounts/light/link-verifying': 'Sign-in link',
+    'accounts/light/two-paths': 'Two paths',
+  },
+  join: {
+    'pages/light/invite-page': 'Invite page',
+    'join/light/join': 'Join',
+    'join/light/scanner': 'Scanner',
+    'join/light/join-preview': 'Invite preview',
+    'stretches/light/notification-permission': 'Notifications',
+  },
+  walk: {
+    'walk/light/covers': 'Covers',
+    'walk/light/story-walk': 'Story walk',
+    'walk/light/how-to-pray': 'How to pray',
+    'walk/light/story-list': 'Stories',
+    'walk/light/video-update': 'Video update',
+  },
+  stretches: {
+    'stretches/light/stretches': 'Stretches',
+    'stretches/light/new-stretch': 'New stretch',
+    'stretches/light/your-stretch': 'Your stretch',
+    'stretches/light/snooze': 'Snooze',
+    'stretches/light/stretch-completed': 'Thank you',
+  },
+  team: {
+    'team/light/create-team': 'Create team',
+    'team/light/team-home': 'My team',
+    'team/light/prayers': 'Prayers',
+    'team/light/story-filter': 'Filter by story',
+    'team/light/sender-history': "A sender's history",
+  },
+  authoring: {
+    'authoring/light/starter-set-new': 'Starter set',
+    'authoring/light/story-editor': 'Story editor',
+    'authoring/light/updates': 'Updates',
+    'authoring/light/update-composer': 'New update',
+    'authoring/light/recording': 'Recorder',
+  },
+  invite: {
+    'invite/light/invite': 'Invite',
+    'invite/light/invite-settings': 'Who can join',
+    'invite/light/full-screen-qr': 'Full screen',
+    'invite/light/invite-card': 'Invite card',
+    'invite/light/waiting-list': 'Members',
+  },
+  settings: {
+    'accounts/light/settings': 'Settings',
+    'accounts/light/profile': 'Profile',
+    'accounts/light/privacy-and-help': 'Privacy and help',
+    'accounts/light/delete-account': 'Delete account',
+    'accounts/light/recovery': 'Recovery',
+  },
+  variants: {
+    'walk/dark/covers': 'Covers, dark',
+    'stretches/dark/new-stretch': 'New stretch, dark',
+    'team/dark/team-home': 'My team, dark',
+    'join/large-text/join-preview': 'Invite preview, 200% text',
+    'stretches/large-text/your-stretch': 'Your stretch, 200% text',
+  },
+};
