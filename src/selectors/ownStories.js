@@ -28,6 +28,12 @@ export const selectOwnUpdates = createSelector([selectOwnStories], (stories) =>
     ),
 );
 
+/** The goer's published stories: updates, newest first, then the starter set in order. */
+export const selectOwnPublishedStories = createSelector(
+  [selectOwnUpdates, selectOwnStarters],
+  (updates, starters) =>
+    [...updates, ...starters].filter((story) => story.status === 'published'),
+);
+
 export const selectOwnPublishedCount = (state) =>
-  selectOwnStories(state).filter((story) => story.status === 'published')
-    .length;
+  selectOwnPublishedStories(state).length;

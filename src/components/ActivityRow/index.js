@@ -42,6 +42,7 @@ export function ActivityRow({ item, timeLabel, onOpenSender, onOpenNoteMenu }) {
           <Avatar
             name={item.senderName}
             mediaKey={item.senderAvatarKey}
+            isMemoryOnly
             style={styles.avatar}
           />
         )}

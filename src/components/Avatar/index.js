@@ -59,6 +59,7 @@ export function Avatar({
       )}
       {source && (
         <DecorativeImage
+          testID="avatar-photo"
           source={source}
           cachePolicy={isMemoryOnly ? 'memory' : 'memory-disk'}
           style={StyleSheet.absoluteFill}

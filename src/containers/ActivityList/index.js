@@ -14,7 +14,7 @@ import { useDateFormat } from '../../utils/hooks/useDateFormat';
 import { useRefreshControl } from '../../utils/hooks/useRefreshControl';
 import { NextPageFooter } from '../NextPageFooter';
 import { NoteMenu } from '../NoteMenu';
-import { StaleDataBanner } from '../StaleDataBanner';
+import { StaleActivityBanner } from '../StaleActivityBanner';
 
 import { FirstPageState } from './FirstPageState';
 import { styles } from './styles';
@@ -63,7 +63,7 @@ export function ActivityList({ query, header, emptyState, onOpenSender }) {
         ListHeaderComponent={
           <View style={styles.header}>
             {header}
-            {items && <StaleDataBanner error={getRefetchError(query)} />}
+            {items && <StaleActivityBanner error={getRefetchError(query)} />}
           </View>
         }
         ListEmptyComponent={

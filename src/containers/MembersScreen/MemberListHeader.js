@@ -1,15 +1,12 @@
-import Search from 'lucide-react-native/icons/search';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { useSelector } from 'react-redux';
 
-import { getErrorMessage } from '../../api/errors';
-import { Banner } from '../../components/Banner';
+import { getRefetchError } from '../../api/pagedEndpoints';
 import { Chip } from '../../components/Chip';
 import { PageHeading } from '../../components/PageHeading';
-import { TextField } from '../../components/TextField';
-import { selectIsOnline } from '../../selectors/device';
+import { SearchField } from '../../components/SearchField';
 import { useTeamSummary } from '../../utils/hooks/useTeamSummary';
+import { ConnectionBanner } from '../ConnectionBanner';
 
 import { styles } from './styles';
 
@@ -23,9 +20,7 @@ export function MemberListHeader({
   onChangeSearchText,
 }) {
   const { t } = useTranslation('members');
-  const isOnline = useSelector(selectIsOnline);
   const { data: summary } = useTeamSummary(teamId);
-  const hasRefreshFailed = query.isError && !query.isFetchNextPageError;
   const filters = [
     { value: 'active', memberCount: summary?.senderCount },
     { value: 'pending', memberCount: summary?.pendingCount },
@@ -61,29 +56,18 @@ export function MemberListHeader({
         })}
       </ScrollView>
       {isSearchable && (
-        <TextField
+        <SearchField
           label={t('search')}
-          placeholder={t('search')}
-          isLabelHidden
-          icon={Search}
           value={searchText}
           onChangeText={onChangeSearchText}
-          autoCapitalize="none"
-          autoComplete="off"
-          autoCorrect={false}
-          clearButtonMode="while-editing"
-          enterKeyHint="search"
         />
       )}
-      {query.currentData && (hasRefreshFailed || !isOnline) && (
-        <Banner
-          variant="warning"
-          title={t('staleTitle')}
-          message={
-            isOnline ? getErrorMessage(query.error) : t('offlineMessage')
-          }
-          actionLabel={isOnline && t('common:retry')}
-          onAction={query.refetch}
+      {query.currentData && (
+        <ConnectionBanner
+          offlineTitle={t('staleTitle')}
+          offlineMessage={t('offlineMessage')}
+          error={getRefetchError(query)}
+          errorTitle={t('staleTitle')}
         />
       )}
     </View>

@@ -1,12 +1,8 @@
-import moment from 'moment-timezone';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { useSelector } from 'react-redux';
 
 import { Avatar } from '../../components/Avatar';
 import { ListRow } from '../../components/ListRow';
-import { getLocalDate } from '../../domain/calendarDates';
-import { selectTimeZone, selectToday } from '../../selectors/device';
 import { useDateFormat } from '../../utils/hooks/useDateFormat';
 
 import { MemberActions } from './MemberActions';
@@ -19,15 +15,16 @@ const MIN_NAME_WIDTH = 96;
 
 export function MemberRow({ teamId, member, onOpen, onChange }) {
   const { t } = useTranslation('members');
-  const { formatDate, formatInstantTime } = useDateFormat();
-  const timeZone = useSelector(selectTimeZone);
-  const today = useSelector(selectToday);
+  const { formatDate, formatInstantTime, getInstantDate, isThisYear } =
+    useDateFormat();
   const flexBasis =
     AVATAR_COLUMN_WIDTH + MIN_NAME_WIDTH * useWindowDimensions().fontScale;
   const { avatarKey, displayName, joinedAt, status } = member;
-  const joinDate = getLocalDate(Date.parse(joinedAt), timeZone);
-  const isThisYear = moment.utc(joinDate).isSame(moment.utc(today), 'year');
-  const date = formatDate(joinDate, isThisYear ? 'short' : 'withYear');
+  const joinDate = getInstantDate(joinedAt);
+  const date = formatDate(
+    joinDate,
+    isThisYear(joinDate) ? 'short' : 'withYear',
+  );
   const subtitlesByStatus = {
     active: t('joinedOn', { date }),
     pending: t('askedOn', { date, time: formatInstantTime(joinedAt) }),
@@ -37,7 +34,9 @@ export function MemberRow({ teamId, member, onOpen, onChange }) {
     <View style={styles.row}>
       <View style={[styles.identity, { flexBasis }]}>
         <ListRow
-          leading={<Avatar name={displayName} mediaKey={avatarKey} />}
+          leading={
+            <Avatar name={displayName} mediaKey={avatarKey} isMemoryOnly />
+          }
           title={displayName}
           subtitle={subtitlesByStatus[status]}
           hasChevron={false}

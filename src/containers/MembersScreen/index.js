@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 import { useSelector } from 'react-redux';
 
+import { fetchNextPageIfIdle } from '../../api/pagedEndpoints';
 import { Button } from '../../components/Button';
 import { GroupedListItem } from '../../components/GroupedListItem';
 import { LinkButton } from '../../components/LinkButton';
@@ -10,10 +11,10 @@ import { NavigationHeader } from '../../components/NavigationHeader';
 import { listContentStyle, Screen } from '../../components/Screen';
 import { selectGoerTeamId } from '../../selectors/ownStories';
 import { useRefreshControl } from '../../utils/hooks/useRefreshControl';
+import { NextPageFooter } from '../NextPageFooter';
 
 import { EmptyMemberList } from './EmptyMemberList';
 import { MemberChangeSheets } from './MemberChangeSheets';
-import { MemberListFooter } from './MemberListFooter';
 import { MemberListHeader } from './MemberListHeader';
 import { MemberRow } from './MemberRow';
 import { useMemberList } from './useMemberList';
@@ -37,12 +38,6 @@ export function MembersScreen({
     searchText,
   });
   const hasBulkActions = status === 'pending' && members.length > 1;
-
-  function loadNextPage() {
-    if (query.hasNextPage && !query.isFetching && !query.isError) {
-      query.fetchNextPage();
-    }
-  }
 
   return (
     <Screen
@@ -105,8 +100,10 @@ export function MembersScreen({
             onInvite={onInvite}
           />
         }
-        ListFooterComponent={<MemberListFooter query={query} />}
-        onEndReached={loadNextPage}
+        ListFooterComponent={
+          <NextPageFooter query={query} label={t('showMore')} />
+        }
+        onEndReached={() => fetchNextPageIfIdle(query)}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}

@@ -6,7 +6,6 @@ export const styles = StyleSheet.create({
   header: { gap: spacing.md, marginBottom: spacing.lg },
   filters: { flexGrow: 0, marginHorizontal: -spacing.lg },
   filterContent: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-  footer: { gap: spacing.sm, marginTop: spacing.lg },
   row: {
     alignItems: 'center',
     flexDirection: 'row',

@@ -5,7 +5,7 @@ import { useSelector } from 'react-redux';
 import { IconButton } from '../../components/IconButton';
 import { PageHeading } from '../../components/PageHeading';
 import { Screen } from '../../components/Screen';
-import { selectOwnPublishedStories } from '../../selectors/publishedStories';
+import { selectOwnPublishedStories } from '../../selectors/ownStories';
 import { selectGoerTeam } from '../../selectors/teams';
 import { useActivity } from '../../utils/hooks/useActivity';
 import { ActivityList } from '../ActivityList';

@@ -4,10 +4,9 @@ import { useSelector } from 'react-redux';
 
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { DisplayNameField } from '../../components/DisplayNameField';
 import { NavigationHeader } from '../../components/NavigationHeader';
 import { Screen } from '../../components/Screen';
-import { TextField } from '../../components/TextField';
-import { MAX_DISPLAY_NAME_LENGTH } from '../../domain/limits';
 import { selectGoerTeam } from '../../selectors/teams';
 import { DiscardGuard } from '../DiscardGuard';
 
@@ -37,16 +36,11 @@ export function ProfileScreen({ onClose }) {
       footer={footer}
     >
       <AvatarField form={form} />
-      <TextField
-        label={t('nameLabel')}
+      <DisplayNameField
         value={form.name}
-        maxLength={MAX_DISPLAY_NAME_LENGTH}
-        error={form.nameError}
+        isSubmitted={form.isSubmitted}
+        missingMessage={t('nameRequired')}
         readOnly={form.isSaving}
-        autoCapitalize="words"
-        autoComplete="name"
-        autoCorrect={false}
-        enterKeyHint="done"
         onChangeText={form.setName}
       />
       <Banner

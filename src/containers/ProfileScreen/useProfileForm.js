@@ -17,20 +17,19 @@ export function useProfileForm() {
   const { isPending, error, sendRequest } = useRequest();
   const [editedName, setEditedName] = useState();
   const [photo, setPhoto] = useState();
-  const [hasSubmitted, setHasSubmitted] = useState(false);
+  const [isSubmitted, setIsSubmitted] = useState(false);
   const [isSaved, setIsSaved] = useState(false);
   const uploadControllerRef = useRef(null);
 
   const savedName = profile?.displayName ?? '';
   const name = editedName ?? savedName;
-  const isNameValid = isDisplayNameValid(name);
 
   // The screen closes during an upload only when the user discards their changes.
   useEffect(() => () => uploadControllerRef.current?.abort(), []);
 
   async function submitForm() {
-    setHasSubmitted(true);
-    if (!isNameValid) {
+    setIsSubmitted(true);
+    if (!isDisplayNameValid(name)) {
       return;
     }
     uploadControllerRef.current = new AbortController();
@@ -45,7 +44,7 @@ export function useProfileForm() {
   return {
     name,
     setName: setEditedName,
-    nameError: hasSubmitted && !isNameValid ? t('nameRequired') : undefined,
+    isSubmitted,
     photo,
     setPhoto,
     avatarKey: photo === undefined ? profile?.avatarKey : null,

@@ -9,7 +9,7 @@ import { NavigationHeader } from '../../components/NavigationHeader';
 import { listContentStyle, Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
 import { filterStoriesByTitle } from '../../domain/storySearch';
-import { selectOwnPublishedStories } from '../../selectors/publishedStories';
+import { selectOwnPublishedStories } from '../../selectors/ownStories';
 
 import { StoryOption } from './StoryOption';
 import { styles } from './styles';

@@ -6,20 +6,18 @@ import { ActivityRow } from '../../components/ActivityRow';
 import { LinkButton } from '../../components/LinkButton';
 import { ListGroup } from '../../components/ListGroup';
 import { SectionHeading } from '../../components/SectionHeading';
-import { getLocalDate } from '../../domain/calendarDates';
-import { selectTimeZone, selectToday } from '../../selectors/device';
+import { selectToday } from '../../selectors/device';
 import { useDateFormat } from '../../utils/hooks/useDateFormat';
 import { NoteMenu } from '../NoteMenu';
 
 export function LatestPrayers({ items, onOpenSender, onOpenActivity }) {
   const { t } = useTranslation('teamHome');
-  const { formatDate, formatInstantTime } = useDateFormat();
-  const timeZone = useSelector(selectTimeZone);
+  const { formatDate, formatInstantTime, getInstantDate } = useDateFormat();
   const today = useSelector(selectToday);
   const [menuItem, setMenuItem] = useState(null);
 
   function formatTimeOrDate(prayedAt) {
-    const date = getLocalDate(Date.parse(prayedAt), timeZone);
+    const date = getInstantDate(prayedAt);
     return date === today
       ? formatInstantTime(prayedAt)
       : formatDate(date, 'short');

@@ -10,7 +10,7 @@ import { ListRow } from '../../components/ListRow';
 import { selectRefreshError } from '../../selectors/cache';
 import { selectIsOnline } from '../../selectors/device';
 import { selectAreOwnStoriesLoaded } from '../../selectors/ownStories';
-import { StaleDataBanner } from '../StaleDataBanner';
+import { StaleActivityBanner } from '../StaleActivityBanner';
 
 import { NextStepGuide } from './NextStepGuide';
 import { WeeklyPrayers, WeeklyPrayersSkeleton } from './WeeklyPrayers';
@@ -36,7 +36,7 @@ export function Overview({ summaryQuery, activityQuery, ...guideActions }) {
         ) : (
           <NextStepGuide hasSenders={hasSenders} {...guideActions} />
         )}
-        <StaleDataBanner error={error} />
+        <StaleActivityBanner error={error} />
       </>
     );
   }
@@ -45,7 +45,7 @@ export function Overview({ summaryQuery, activityQuery, ...guideActions }) {
       <Card>
         <ListRow
           icon={CloudOff}
-          title={t('staleDataBanner:offlineTitle')}
+          title={t('staleActivityBanner:offlineTitle')}
           subtitle={t('offlineMessage')}
         />
       </Card>

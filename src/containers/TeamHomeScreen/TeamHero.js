@@ -10,7 +10,7 @@ import { StoryImage } from '../../components/StoryImage';
 import { Text } from '../../components/Text';
 import { getPictureKey } from '../../domain/storyPictures';
 import { findNewestStory } from '../../domain/storySelection';
-import { selectOwnPublishedStories } from '../../selectors/publishedStories';
+import { selectOwnPublishedStories } from '../../selectors/ownStories';
 import { palettes } from '../../theme';
 
 import { useStyles } from './styles';

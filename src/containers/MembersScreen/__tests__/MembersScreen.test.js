@@ -46,6 +46,14 @@ describe('senders', () => {
     expect(searches.filter(Boolean)).toEqual(['O Neil']);
   });
 
+  it('have photos that are not cached on disk', async () => {
+    await openMembers({ members: [buildMember({ avatarKey: 'media-1' })] });
+
+    const photo = await screen.findByTestId('avatar-photo', { hidden: true });
+
+    expect(photo).toHaveProp('cachePolicy', 'memory');
+  });
+
   it('load a page at a time', async () => {
     const { api } = await openMembers({ members: buildMembers(51, 'active') });
 

@@ -12,7 +12,7 @@ export const activity = {
     nextPageError: "Earlier prayers didn't load",
   },
 
-  staleDataBanner: {
+  staleActivityBanner: {
     offlineTitle: "You're offline",
     offlineMessage: "New prayers will show once you're back online.",
     errorTitle: 'There may be newer prayers',

@@ -63,7 +63,6 @@ const invitePreview = {
   privateNotes: "Other supporters can't see your notes",
   approvalRequired:
     '{{goerName}} approves each person, so you may have a short wait.',
-  nameLabel: 'Your name',
   nameHint: 'So your goer knows who is praying.',
   offline: "Joining needs a connection. Try again once you're back online.",
   joinedTitle: "You're on the team",

@@ -57,7 +57,6 @@ export const settings = {
       "Alongside isn't allowed to open your photos. You can allow it in your phone's settings.",
     openSettings: 'Open Settings',
     pickFailed: "We couldn't open that photo. Please choose another.",
-    nameLabel: 'Your name',
     nameRequired: 'Add your name. A nickname is fine.',
     visibilityTitle: 'Who sees this',
     senderVisibility:

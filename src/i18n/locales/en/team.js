@@ -8,7 +8,6 @@ export const team = {
     message:
       'A private place for your stories and the people who pray for you.',
     nameHint: 'For example, "Friends of the Harbor".',
-    displayNameLabel: 'Your name',
     displayNameHint: 'What your senders call you.',
     sharedDisplayNameHint: "This is your name on every team you're on.",
     displayNameRequired: 'Add a name, so people know who they are praying for.',

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ConnectionBanner } from '../ConnectionBanner';
 
 /** The ConnectionBanner of the screens that show the goer's received prayers. */
-export function StaleDataBanner({ error }) {
-  const { t } = useTranslation('staleDataBanner');
+export function StaleActivityBanner({ error }) {
+  const { t } = useTranslation('staleActivityBanner');
 
   return (
     <ConnectionBanner
