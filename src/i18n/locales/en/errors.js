@@ -17,6 +17,7 @@ export const errors = {
 
   invalid_request:
     "Something you entered wasn't accepted. Check it and try again.",
+  not_found: "That's no longer there. It may have been removed.",
   request_too_large: 'That file is too large. The limit is 100 MB.',
   service_unavailable:
     "Alongside can't do that right now. Please try again in a minute.",
@@ -54,6 +55,8 @@ export const errors = {
     'A starter set needs at least 3 stories. You can turn this one back into a draft.',
   starter_order_stale:
     'Your stories changed on another device. Please try again.',
+
+  stretch_not_found: "We couldn't find that stretch. You can start a new one.",
 
   media_not_found:
     "We couldn't find that photo or video. Please choose it again.",
