@@ -22,6 +22,12 @@ export function buildErrorResponse(status, code, fields) {
   return buildJsonResponse(status, { code, detail: code, ...fields });
 }
 
+export const buildUnavailableResponse = () =>
+  buildErrorResponse(503, 'service_unavailable');
+
+export const buildUnauthorizedResponse = () =>
+  buildErrorResponse(401, 'invalid_session');
+
 /**
  * A `fetch` that routes by openapi.json. A handler is named like its generated endpoint, takes
  * `{ body, params, query, token }`, and returns the response body or a Response. One that throws
@@ -67,6 +73,10 @@ export function createFakeApi(network, defaultHandlers) {
       : buildJsonResponse(200, result ?? null);
   }
 
+  /** Returns the requests received for the endpoint `name`, or all of them. */
+  const getRequests = (name) =>
+    requests.filter((request) => !name || request.name === name);
+
   return {
     fetch: handleRequest,
     setHandler(name, handler) {
@@ -75,8 +85,7 @@ export function createFakeApi(network, defaultHandlers) {
       }
       handlers[name] = handler;
     },
-    /** Returns the requests received for the endpoint `name`, or all of them. */
-    getRequests: (name) =>
-      requests.filter((request) => !name || request.name === name),
+    getRequests,
+    getRequestBodies: (name) => getRequests(name).map(({ body }) => body),
   };
 }

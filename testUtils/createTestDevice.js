@@ -71,11 +71,41 @@ export async function createTestDevice({
       } while (locks.some((lock) => lock.isLocked()));
     },
 
+    async dispatch(action) {
+      const result = await device.store.dispatch(action);
+      await device.waitUntilIdle();
+      return result;
+    },
+
+    select: (selector, ...args) => selector(device.store.getState(), ...args),
+
+    setOnline(isOnline) {
+      services.network.setOnline(isOnline);
+      return device.waitUntilIdle();
+    },
+
+    emitLiveUpdate(topic) {
+      services.webSockets.getLatest().emitMessage({ topic });
+      return device.waitUntilIdle();
+    },
+
+    flushStorage: () => getExtraArgument(device.store).flushPersistedState(),
+
+    /** Returns every value in both storages, once pending writes have finished. */
+    async readStoredText() {
+      await device.flushStorage();
+      const { secureStorage, storage } = services;
+      return [
+        ...storage.items.values(),
+        ...secureStorage.items.values(),
+      ].join();
+    },
+
     async terminateApp() {
       runningDevices.delete(device);
       device.store.dispatch(clearAllListeners());
       device.store.dispatch(appApi.util.resetApiState());
-      await getExtraArgument(device.store).flushPersistedState();
+      await device.flushStorage();
       services.terminateApp();
     },
 
@@ -88,10 +118,12 @@ export async function createTestDevice({
   return device;
 }
 
-/** Returns a `createTestDevice` whose app has launched and finished its first sync. */
-export async function launchTestDevice(options) {
+/** Returns a `createTestDevice` whose app has launched, and finished and saved its first sync. */
+export async function launchTestDevice({ arrange, ...options } = {}) {
   const device = await createTestDevice(options);
+  await arrange?.(device);
   await device.launchApp();
   await device.waitUntilIdle();
+  await device.flushStorage();
   return device;
 }

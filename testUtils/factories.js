@@ -4,6 +4,9 @@ import { createFakeId } from '../dev/app/fakes/createFakeId';
 export const NOW = '2027-03-01T07:00:00.000Z';
 
 export const TEAM_ID = 'team-1';
+export const MEMBERSHIP_ID = 'membership-1';
+export const NOTE = 'Praying for the clinic';
+export const UPLOAD_RESPONSE = { status: 200, body: { key: 'media-1' } };
 
 export function buildProfile(overrides) {
   return {
@@ -31,6 +34,17 @@ export function buildTeam(overrides) {
   };
 }
 
+export function buildTeams(teamCount) {
+  return Array.from({ length: teamCount }, (_, index) =>
+    buildTeam({ id: `team-${index + 1}` }),
+  );
+}
+
+/** The server data of a goer whose team has `stories`. */
+export function buildGoerData(stories = []) {
+  return { teams: [buildTeam({ role: 'goer' })], stories };
+}
+
 export function buildStory(overrides) {
   return {
     id: createFakeId(),
@@ -53,6 +67,32 @@ export function buildStory(overrides) {
   };
 }
 
+export function buildUpdate(overrides) {
+  return buildStory({
+    id: 'update-1',
+    kind: 'update',
+    order: null,
+    title: 'The roof is on',
+    steps: ['The fridge came too.'],
+    publishedAt: '2027-02-28T12:00:00Z',
+    ...overrides,
+  });
+}
+
+export function buildGuidedDrafts() {
+  return ['introduction', 'work', 'needs'].map((template, order) =>
+    buildStory({
+      template,
+      order,
+      status: 'draft',
+      title: '',
+      steps: [],
+      prayerPrompt: '',
+      publishedAt: null,
+    }),
+  );
+}
+
 export function buildPrayerEvent(overrides) {
   return {
     id: createFakeId(),
@@ -63,6 +103,9 @@ export function buildPrayerEvent(overrides) {
     ...overrides,
   };
 }
+
+export const buildPrayerEvents = (localDates) =>
+  localDates.map((localDate) => buildPrayerEvent({ localDate }));
 
 export function buildStretch(overrides) {
   return {
@@ -77,6 +120,42 @@ export function buildStretch(overrides) {
     state: 'active',
     isAcknowledged: false,
     createdAt: NOW,
+    ...overrides,
+  };
+}
+
+export function buildInvite({ code = 'K7MQ4XRA', ...overrides } = {}) {
+  return {
+    code,
+    url: `https://alongside.example/join#${code}`,
+    uses: 48,
+    maxUses: 200,
+    requiresApproval: false,
+    ...overrides,
+  };
+}
+
+export function buildMember(overrides) {
+  return {
+    membershipId: createFakeId(),
+    displayName: 'Ruth',
+    avatarKey: null,
+    status: 'active',
+    joinedAt: '2027-02-01T03:00:00Z',
+    ...overrides,
+  };
+}
+
+export function buildActivityItem(overrides) {
+  return {
+    id: createFakeId(),
+    membershipId: MEMBERSHIP_ID,
+    senderName: 'Ruth',
+    senderAvatarKey: null,
+    storyId: 'story-1',
+    storyTitle: 'Who I am',
+    note: null,
+    prayedAt: NOW,
     ...overrides,
   };
 }

@@ -5,6 +5,7 @@ import { addFakeViews } from '../dev/app/fakes/addFakeViews';
 import { App } from '../src/App';
 
 import { createTestDevice } from './createTestDevice';
+import { waitUntilSettled } from './deviceEvents';
 
 export async function mountApp({ services, store }) {
   render(<App services={addFakeViews(services)} store={store} />);
@@ -17,10 +18,6 @@ export async function mountApp({ services, store }) {
  * before the launch, to set API handlers and the state of the fakes.
  */
 export async function renderApp({ arrange, ...options } = {}) {
-  // `findBy` and `waitFor` advance these timers, so transitions take no real time.
-  jest.useFakeTimers({
-    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
-  });
   const device = await createTestDevice({ platform: Platform.OS, ...options });
   await arrange?.(device);
   await device.launchApp();
@@ -50,6 +47,24 @@ export async function enterText(label, text) {
   await act(async () => {
     fireEvent.changeText(field, text);
   });
+}
+
+export async function enableSwitch(name) {
+  const control = await screen.findByRole('switch', { name });
+  await act(async () => fireEvent(control, 'valueChange', true));
+}
+
+/** Presses a row of an ActionSheet, and waits until the closed sheet has run its action. */
+export async function chooseSheetAction(name) {
+  await pressControl(name);
+  await waitUntilSettled();
+}
+
+/** `fieldLabel` names both the row that opens the time picker and the picker. */
+export async function pickTime(fieldLabel, time) {
+  await pressControl(new RegExp(`^${fieldLabel}`));
+  await enterText(fieldLabel, time);
+  await pressControl('Done');
 }
 
 function buildTabQuery(title) {

@@ -11,9 +11,6 @@ describe('with timers suspended, as Android does in the background', () => {
   const readStoredDrafts = () => services.storage.getItem('persist:noteDrafts');
 
   beforeEach(async () => {
-    jest.useFakeTimers({
-      doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
-    });
     ({ services, store } = await launchTestDevice({ teams: [buildTeam()] }));
   });
 

@@ -1,4 +1,7 @@
-import { buildErrorResponse } from '../../../testUtils/createFakeApi';
+import {
+  buildUnauthorizedResponse,
+  buildUnavailableResponse,
+} from '../../../testUtils/createFakeApi';
 import { launchTestDevice } from '../../../testUtils/createTestDevice';
 import { buildPrayerEvent, buildTeam } from '../../../testUtils/factories';
 import { selectSessionStatus } from '../../selectors/session';
@@ -14,12 +17,10 @@ beforeEach(async () => {
   device = await launchTestDevice({ teams: [buildTeam()] });
 });
 
-const getStatus = () => selectSessionStatus(device.store.getState());
-const rejectToken = () => buildErrorResponse(401, 'invalid_session');
-const reportOutage = () => buildErrorResponse(503, 'service_unavailable');
+const getStatus = () => device.select(selectSessionStatus);
 
 async function refreshWithRevokedToken() {
-  device.api.setHandler('getProfile', rejectToken);
+  device.api.setHandler('getProfile', buildUnauthorizedResponse);
   await device.store.dispatch(refreshAllData());
 }
 
@@ -32,11 +33,10 @@ it.each([
     device.api.setHandler(endpointName, refreshWithRevokedToken);
     const toasts = [];
     device.store.subscribe(() =>
-      toasts.push(selectToast(device.store.getState()).content),
+      toasts.push(device.select(selectToast).content),
     );
 
-    await device.store.dispatch(createThunk());
-    await device.waitUntilIdle();
+    await device.dispatch(createThunk());
 
     expect(getStatus()).toBe('signedOut');
     expect(toasts.filter(Boolean)).toEqual([]);
@@ -44,7 +44,7 @@ it.each([
 );
 
 it('erases unsent prayers with the account', async () => {
-  device.api.setHandler('createPrayerEvent', reportOutage);
+  device.api.setHandler('createPrayerEvent', buildUnavailableResponse);
   device.api.setHandler('deleteAccount', () => null);
   await device.store.dispatch(
     recordPrayer(buildPrayerEvent({ note: 'For the clinic' })),
@@ -52,13 +52,11 @@ it('erases unsent prayers with the account', async () => {
 
   await device.store.dispatch(deleteAccount());
 
-  expect([...device.services.storage.items.values()].join()).not.toContain(
-    'For the clinic',
-  );
+  expect(await device.readStoredText()).not.toContain('For the clinic');
 });
 
 it('ends the session on a 401 that follows a failed deletion', async () => {
-  device.api.setHandler('deleteAccount', reportOutage);
+  device.api.setHandler('deleteAccount', buildUnavailableResponse);
   await device.store.dispatch(deleteAccount());
 
   await refreshWithRevokedToken();
@@ -67,21 +65,17 @@ it('ends the session on a 401 that follows a failed deletion', async () => {
 });
 
 it('signs out and reports a failure when the deletion itself gets a 401', async () => {
-  device.api.setHandler('deleteAccount', rejectToken);
+  device.api.setHandler('deleteAccount', buildUnauthorizedResponse);
 
-  const { error } = await device.store.dispatch(deleteAccount());
-  await device.waitUntilIdle();
+  const { error } = await device.dispatch(deleteAccount());
 
   expect(error.status).toBe(401);
   expect(getStatus()).toBe('signedOut');
 });
 
 describe('after a deletion without a response', () => {
-  const getStoredText = () =>
-    [...device.services.storage.items.values()].join();
-
   beforeEach(async () => {
-    device.api.setHandler('createPrayerEvent', reportOutage);
+    device.api.setHandler('createPrayerEvent', buildUnavailableResponse);
     device.api.setHandler('deleteAccount', () =>
       Promise.reject(new TypeError('Network request failed')),
     );
@@ -92,11 +86,11 @@ describe('after a deletion without a response', () => {
   });
 
   it('erases unsent prayers when the next launch gets a 401', async () => {
-    device.api.setHandler('getProfile', rejectToken);
+    device.api.setHandler('getProfile', buildUnauthorizedResponse);
 
     await device.restartApp();
 
-    expect(getStoredText()).not.toContain('For the clinic');
+    expect(await device.readStoredText()).not.toContain('For the clinic');
   });
 
   it('retains them at a 401 once a refresh has shown that the account exists', async () => {
@@ -105,6 +99,6 @@ describe('after a deletion without a response', () => {
     await refreshWithRevokedToken();
     await device.waitUntilIdle();
 
-    expect(getStoredText()).toContain('For the clinic');
+    expect(await device.readStoredText()).toContain('For the clinic');
   });
 });

@@ -1,7 +1,9 @@
-import { buildGoerData } from '../../../testUtils/authoring';
 import { launchTestDevice } from '../../../testUtils/createTestDevice';
-import { TEAM_ID } from '../../../testUtils/factories';
-import { buildInvite } from '../../../testUtils/invites';
+import {
+  buildGoerData,
+  buildInvite,
+  TEAM_ID,
+} from '../../../testUtils/factories';
 import { api } from '../../api/generated/endpoints';
 import { selectTeams } from '../../selectors/teams';
 
@@ -16,9 +18,6 @@ let serverUses;
 const getCachedUses = () =>
   getInvite.select({ teamId: TEAM_ID })(device.store.getState()).data.uses;
 
-const emitFrame = (topic) =>
-  device.services.webSockets.getLatest().emitMessage({ topic });
-
 /** Each response holds the state at the time of its request, and arrives `latencyMs` later. */
 async function subscribeToInvite(latencyMs) {
   device.api.setHandler('getInvite', () => {
@@ -32,7 +31,7 @@ async function subscribeToInvite(latencyMs) {
 async function emitJoins(joinCount) {
   for (let index = 0; index < joinCount; index += 1) {
     serverUses += 1;
-    emitFrame('memberships');
+    await device.emitLiveUpdate('memberships');
     await jest.advanceTimersByTimeAsync(JOIN_INTERVAL_MS);
   }
 }
@@ -40,12 +39,7 @@ async function emitJoins(joinCount) {
 beforeEach(async () => {
   serverUses = 0;
   device = await launchTestDevice(buildGoerData());
-  jest.useFakeTimers({
-    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
-  });
 });
-
-afterEach(() => jest.useRealTimers());
 
 it('refetches at once for a single frame', async () => {
   await subscribeToInvite(50);
@@ -81,20 +75,18 @@ describe.each([
 
 it('throttles each topic separately', async () => {
   await subscribeToInvite(50);
-  emitFrame('activity');
+  await device.emitLiveUpdate('activity');
 
   await emitJoins(1);
 
   expect(getCachedUses()).toBe(1);
 });
 
-it('does not throttle the frame that takes a team away', async () => {
-  emitFrame('teams');
-  await device.waitUntilIdle();
+it('does not throttle the frame that removes a team', async () => {
+  await device.emitLiveUpdate('teams');
   device.serverData.teams = [];
 
-  emitFrame('teams');
-  await device.waitUntilIdle();
+  await device.emitLiveUpdate('teams');
 
-  expect(selectTeams(device.store.getState())).toEqual([]);
+  expect(device.select(selectTeams)).toEqual([]);
 });

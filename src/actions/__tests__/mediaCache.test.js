@@ -13,11 +13,6 @@ let device;
 const listCachedPaths = () =>
   device.services.imageCache.cachedUrls.map((url) => url.split('/media/')[1]);
 
-async function runThunk(thunk) {
-  await device.store.dispatch(thunk);
-  await device.waitUntilIdle();
-}
-
 beforeEach(async () => {
   device = await launchTestDevice({
     teams: [buildTeam({ goerAvatarKey: 'avatar' })],
@@ -34,7 +29,7 @@ it("prefetches the goer's photo, the team cover and the next walk's picture", ()
 });
 
 it("adds the following walk's picture after a prayer", async () => {
-  await runThunk(
+  await device.dispatch(
     recordPrayer({ id: 'event-1', teamId: TEAM_ID, storyId: STORIES[0].id }),
   );
 
@@ -57,7 +52,7 @@ it.each([
   async (description, serverData, expectedPaths) => {
     Object.assign(device.serverData, serverData);
 
-    await runThunk(refreshAllData());
+    await device.dispatch(refreshAllData());
 
     expect(listCachedPaths()).toEqual(expectedPaths);
   },

@@ -1,4 +1,4 @@
-import { TEAM_ID } from '../../../testUtils/factories';
+import { buildTeams, TEAM_ID } from '../../../testUtils/factories';
 import { permissionPostponed } from '../../reducers/notifications';
 import {
   selectNotificationSettings,
@@ -10,11 +10,9 @@ import {
   requestNotificationPermission,
 } from '../notificationSettings';
 
-import { buildTeams, launchReminderDevice } from './reminderDevice';
+import { launchReminderDevice } from './reminderDevice';
 
 let device;
-
-afterEach(() => jest.useRealTimers());
 
 describe("Monday's 21:00 notification, with the app closed", () => {
   async function pressActionAt(instant, option) {
@@ -47,8 +45,6 @@ describe("Monday's 21:00 notification, with the app closed", () => {
 
   it('is snoozed without waiting for the server', async () => {
     device.api.setHandler('updateStretch', () => new Promise(() => {}));
-    // With fake timers the request cannot time out either.
-    jest.useFakeTimers();
 
     await pressActionAt('2027-03-01T21:05Z', 'oneHour');
 

@@ -74,7 +74,7 @@ describe('when reads throw for a whole launch', () => {
   it('removes the unread values at sign-out', async () => {
     await device.dispatch(signOut());
 
-    expect([...device.services.storage.items.values()].join()).not.toMatch(
+    expect(await device.readStoredText()).not.toMatch(
       /Ruth|Hannah|clinic|roof|midwife/i,
     );
   });

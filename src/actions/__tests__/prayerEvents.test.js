@@ -1,4 +1,8 @@
-import { buildErrorResponse } from '../../../testUtils/createFakeApi';
+import {
+  buildErrorResponse,
+  buildUnauthorizedResponse,
+  buildUnavailableResponse,
+} from '../../../testUtils/createFakeApi';
 import { launchTestDevice } from '../../../testUtils/createTestDevice';
 import {
   buildProfile,
@@ -20,10 +24,8 @@ beforeEach(async () => {
   device = await launchTestDevice({ teams: [buildTeam()], stories: [story] });
 });
 
-afterEach(() => jest.useRealTimers());
-
 async function submitPrayer(id = 'event-1') {
-  await device.store.dispatch(
+  await device.dispatch(
     recordPrayer({
       id,
       teamId: TEAM_ID,
@@ -31,34 +33,28 @@ async function submitPrayer(id = 'event-1') {
       note: 'For the clinic',
     }),
   );
-  await device.waitUntilIdle();
-}
-
-async function setOnline(isOnline) {
-  device.services.network.setOnline(isOnline);
-  await device.waitUntilIdle();
 }
 
 const getPendingIds = () =>
-  selectPendingEvents(device.store.getState()).map(({ id }) => id);
+  device.select(selectPendingEvents).map(({ id }) => id);
 const getSentIds = () =>
   device.api.getRequests('createPrayerEvent').map(({ body }) => body.id);
 
 describe('a prayer recorded offline', () => {
   beforeEach(async () => {
-    await setOnline(false);
+    await device.setOnline(false);
     await submitPrayer();
   });
 
   it('is sent once when the connection returns', async () => {
-    await setOnline(true);
+    await device.setOnline(true);
 
     expect(getSentIds()).toEqual(['event-1']);
   });
 
   it('is sent once after a restart while offline', async () => {
     await device.restartApp();
-    await setOnline(true);
+    await device.setOnline(true);
     await device.restartApp();
 
     expect(getSentIds()).toEqual(['event-1']);
@@ -66,7 +62,7 @@ describe('a prayer recorded offline', () => {
 
   it('retains the localDate on which it was recorded', async () => {
     await device.services.clock.setNow('2027-03-02T07:00:00Z');
-    await setOnline(true);
+    await device.setOnline(true);
 
     expect(device.serverData.prayerEvents).toMatchObject([
       { localDate: '2027-03-01' },
@@ -76,7 +72,7 @@ describe('a prayer recorded offline', () => {
   it('is sent when the cache read throws at launch', async () => {
     device.services.storage.failReads(/^persist:/);
     await device.restartApp();
-    await setOnline(true);
+    await device.setOnline(true);
 
     expect(getSentIds()).toEqual(['event-1']);
   });
@@ -85,21 +81,19 @@ describe('a prayer recorded offline', () => {
     device.services.storage.failReads();
     await device.restartApp();
     device.services.storage.clearFailures();
-    await setOnline(true);
+    await device.setOnline(true);
 
     expect(getSentIds()).toEqual(['event-1']);
   });
 
   it('is sent when the cache read takes 6 seconds at launch', async () => {
     await device.terminateApp();
-    jest.useFakeTimers();
     const resumeReads = device.services.storage.pauseReads(/^persist:/);
     const launch = device.launchApp();
     await jest.advanceTimersByTimeAsync(6000);
-    jest.useRealTimers();
     resumeReads();
     await launch;
-    await setOnline(true);
+    await device.setOnline(true);
 
     expect(getSentIds()).toEqual(['event-1']);
   });
@@ -117,7 +111,7 @@ it.each([
     'a 403 from a proxy',
     () => new Response('<html>Forbidden</html>', { status: 403 }),
   ],
-  ['a 503 from the API', () => buildErrorResponse(503, 'service_unavailable')],
+  ['a 503 from the API', buildUnavailableResponse],
 ])('leaves the event queued after %s', async (description, handler) => {
   device.api.setHandler('createPrayerEvent', handler);
 
@@ -127,12 +121,9 @@ it.each([
 });
 
 it('retries by itself after a 503', async () => {
-  jest.useFakeTimers();
   device.api.setHandler(
     'createPrayerEvent',
-    jest
-      .fn()
-      .mockReturnValueOnce(buildErrorResponse(503, 'service_unavailable')),
+    jest.fn().mockReturnValueOnce(buildUnavailableResponse()),
   );
 
   await submitPrayer();
@@ -147,7 +138,7 @@ describe('a queue with a refused event, a repeated 503 and a lost response', () 
 
   beforeEach(async () => {
     storedIds.clear();
-    await setOnline(false);
+    await device.setOnline(false);
     for (const id of ['refused', 'unavailable', 'responseLost']) {
       await submitPrayer(id);
     }
@@ -159,14 +150,14 @@ describe('a queue with a refused event, a repeated 503 and a lost response', () 
         return buildErrorResponse(403, 'membership_not_active');
       }
       if (id === 'unavailable' && attemptCount <= 5) {
-        return buildErrorResponse(503, 'service_unavailable');
+        return buildUnavailableResponse();
       }
       storedIds.add(id);
       return id === 'responseLost' && attemptCount === 1
         ? Promise.reject(new TypeError('Network request failed'))
         : null;
     });
-    await setOnline(true);
+    await device.setOnline(true);
     for (let retryIndex = 0; retryIndex < 6; retryIndex += 1) {
       await device.store.dispatch(syncWithServer());
     }
@@ -178,7 +169,7 @@ describe('a queue with a refused event, a repeated 503 and a lost response', () 
   });
 
   it('shows one notice for the refused event', () => {
-    expect(selectToast(device.store.getState())).toMatchObject({
+    expect(device.select(selectToast)).toMatchObject({
       id: 1,
       content: { title: "A prayer couldn't be passed on" },
     });
@@ -189,26 +180,23 @@ it('counts a sent prayer once on its story', async () => {
   await submitPrayer();
   await device.store.dispatch(refreshAllData());
 
-  expect(selectStory(device.store.getState(), story.id).prayerCount).toBe(1);
+  expect(device.select(selectStory, story.id).prayerCount).toBe(1);
 });
 
 describe('a prayer that was answered with 401', () => {
   const handleEvent = jest.fn();
 
   beforeEach(async () => {
-    device.api.setHandler('createPrayerEvent', () =>
-      buildErrorResponse(401, 'invalid_session'),
-    );
+    device.api.setHandler('createPrayerEvent', buildUnauthorizedResponse);
     await submitPrayer();
     device.api.setHandler('createPrayerEvent', handleEvent.mockClear());
   });
 
   async function signInAs(userId) {
     device.serverData.profile = buildProfile({ id: userId });
-    await device.store.dispatch(
+    await device.dispatch(
       startSession({ token: 'token-2', profile: device.serverData.profile }),
     );
-    await device.waitUntilIdle();
   }
 
   it('is not sent as another account', async () => {

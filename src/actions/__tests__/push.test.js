@@ -1,21 +1,23 @@
-import { buildErrorResponse } from '../../../testUtils/createFakeApi';
+import {
+  buildUnauthorizedResponse,
+  buildUnavailableResponse,
+} from '../../../testUtils/createFakeApi';
 import {
   buildStory,
   buildStretch,
   buildTeam,
+  buildTeams,
   TEAM_ID,
 } from '../../../testUtils/factories';
 import { selectRequestedWalk } from '../../selectors/notifications';
 import { selectToast } from '../../selectors/toast';
 import { refreshAllData } from '../sync';
 
-import { buildTeams, launchReminderDevice } from './reminderDevice';
+import { launchReminderDevice } from './reminderDevice';
 
 const UPDATE_WALK = { teamId: TEAM_ID, storyId: 'update-1' };
 
 let device;
-
-const respondUnavailable = () => buildErrorResponse(503, 'service_unavailable');
 
 function publishUpdate() {
   const { serverData } = device;
@@ -25,10 +27,7 @@ function publishUpdate() {
   ];
 }
 
-function emitPushFrame() {
-  device.services.webSockets.getLatest().emitMessage({ topic: 'push' });
-  return device.waitUntilIdle();
-}
+const emitPushFrame = () => device.emitLiveUpdate('push');
 
 function openLiveConnection() {
   device.services.webSockets.getLatest().emitOpen();
@@ -74,7 +73,7 @@ describe('push messages', () => {
   });
 
   it('show once although the acknowledgement is lost', async () => {
-    device.api.setHandler('acknowledgePushMessages', respondUnavailable);
+    device.api.setHandler('acknowledgePushMessages', buildUnavailableResponse);
     publishUpdate();
     await emitPushFrame();
 
@@ -84,7 +83,7 @@ describe('push messages', () => {
   });
 
   it('wait on the server while their story cannot be fetched', async () => {
-    device.api.setHandler('listStories', respondUnavailable);
+    device.api.setHandler('listStories', buildUnavailableResponse);
     publishUpdate();
 
     await emitPushFrame();
@@ -189,7 +188,7 @@ describe('the background task, with three daily 60-day stretches', () => {
 
   it.each([
     ['a removal', () => []],
-    ['a 401', () => buildErrorResponse(401, 'invalid_session')],
+    ['a 401', buildUnauthorizedResponse],
   ])('cancels them after %s', async (description, listTeams) => {
     device.api.setHandler('listTeams', listTeams);
 

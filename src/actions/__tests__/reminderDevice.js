@@ -1,14 +1,8 @@
-import { createTestDevice } from '../../../testUtils/createTestDevice';
-import { buildStory, buildTeam, TEAM_ID } from '../../../testUtils/factories';
+import { launchTestDevice } from '../../../testUtils/createTestDevice';
+import { buildStory, buildTeams, TEAM_ID } from '../../../testUtils/factories';
 import { selectStretchSummary } from '../../selectors/stretches';
 import { recordPrayer } from '../prayerEvents';
 import { startStretch } from '../stretches';
-
-export function buildTeams(teamCount) {
-  return Array.from({ length: teamCount }, (_, index) =>
-    buildTeam({ id: `team-${index + 1}` }),
-  );
-}
 
 /** Returns 'MM-DDTHH:mm' in UTC. */
 const formatTime = ({ timestamp }) =>
@@ -17,11 +11,6 @@ const formatTime = ({ timestamp }) =>
 function createHelpers(device) {
   const { appState, clock, createId, notifications } = device.services;
   return {
-    async dispatch(action) {
-      await device.store.dispatch(action);
-      await device.waitUntilIdle();
-    },
-    select: (selector, ...args) => selector(device.store.getState(), ...args),
     getSummary: (teamId = TEAM_ID) =>
       device.select(selectStretchSummary, teamId),
     startStretch: (overrides) =>
@@ -73,13 +62,11 @@ export async function launchReminderDevice({
   permission = 'granted',
   ...options
 } = {}) {
-  const device = await createTestDevice({
+  const device = await launchTestDevice({
     teams: buildTeams(1),
     stories: [buildStory({ id: 'story-1' })],
+    arrange: ({ services }) => services.notifications.setPermission(permission),
     ...options,
   });
-  device.services.notifications.setPermission(permission);
-  await device.launchApp();
-  await device.waitUntilIdle();
   return Object.assign(device, createHelpers(device));
 }

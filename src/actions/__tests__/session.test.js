@@ -1,4 +1,4 @@
-import { buildErrorResponse } from '../../../testUtils/createFakeApi';
+import { buildUnauthorizedResponse } from '../../../testUtils/createFakeApi';
 import { launchTestDevice } from '../../../testUtils/createTestDevice';
 import { buildStory, buildTeam, TEAM_ID } from '../../../testUtils/factories';
 import { selectSessionStatus } from '../../selectors/session';
@@ -16,17 +16,10 @@ beforeEach(async () => {
   });
 });
 
-const getStatus = () => selectSessionStatus(device.store.getState());
-const getStoredText = () =>
-  [
-    ...device.services.storage.items.values(),
-    ...device.services.secureStorage.items.values(),
-  ].join();
+const getStatus = () => device.select(selectSessionStatus);
 
 async function rejectSession() {
-  device.api.setHandler('getProfile', () =>
-    buildErrorResponse(401, 'invalid_session'),
-  );
+  device.api.setHandler('getProfile', buildUnauthorizedResponse);
   await device.store.dispatch(refreshAllData());
 }
 
@@ -36,7 +29,7 @@ it('restores the session and the cache offline', async () => {
   await device.restartApp();
 
   expect(getStatus()).toBe('signedIn');
-  expect(selectTeams(device.store.getState())).toHaveLength(1);
+  expect(device.select(selectTeams)).toHaveLength(1);
 });
 
 it('discards a token that the keychain retained across a reinstall', async () => {
@@ -46,7 +39,7 @@ it('discards a token that the keychain retained across a reinstall', async () =>
   await device.launchApp();
 
   expect(getStatus()).toBe('signedOut');
-  expect(getStoredText()).not.toContain('token-1');
+  expect(await device.readStoredText()).not.toContain('token-1');
 });
 
 it('restores the session on foreground after a failed keychain read', async () => {
@@ -84,8 +77,10 @@ describe.each([
     expect(getStatus()).toBe('signedOut');
   });
 
-  it('leaves no token, name or story on disk', () => {
-    expect(getStoredText()).not.toMatch(/token-1|Ruth|Hannah|Highland|midwife/);
+  it('leaves no token, name or story on disk', async () => {
+    expect(await device.readStoredText()).not.toMatch(
+      /token-1|Ruth|Hannah|Highland|midwife/,
+    );
   });
 });
 
@@ -119,7 +114,7 @@ it('discards unsent prayers at an offline sign-out', async () => {
 
   await device.store.dispatch(signOut());
 
-  expect(getStoredText()).not.toContain('For the clinic');
+  expect(await device.readStoredText()).not.toContain('For the clinic');
 });
 
 it('discards a refresh that is answered after sign-out', async () => {
@@ -128,8 +123,7 @@ it('discards a refresh that is answered after sign-out', async () => {
     return device.serverData.teams;
   });
 
-  await device.store.dispatch(refreshAllData());
-  await device.waitUntilIdle();
+  await device.dispatch(refreshAllData());
 
-  expect(selectTeams(device.store.getState())).toEqual([]);
+  expect(device.select(selectTeams)).toEqual([]);
 });

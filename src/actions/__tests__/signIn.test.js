@@ -1,4 +1,4 @@
-import { buildErrorResponse } from '../../../testUtils/createFakeApi';
+import { buildUnavailableResponse } from '../../../testUtils/createFakeApi';
 import { launchTestDevice } from '../../../testUtils/createTestDevice';
 import { buildProfile } from '../../../testUtils/factories';
 import { selectToken } from '../../selectors/session';
@@ -23,8 +23,8 @@ beforeEach(async () => {
   acceptRequests('signInWithProvider', 'provider-session');
 });
 
-const getToken = () => selectToken(device.store.getState());
-const getToast = () => selectToast(device.store.getState()).content;
+const getToken = () => device.select(selectToken);
+const getToast = () => device.select(selectToast).content;
 
 function acceptRequests(endpointName, token) {
   device.api.setHandler(endpointName, () => ({
@@ -36,11 +36,6 @@ function acceptRequests(endpointName, token) {
 async function openLink(url = LINK) {
   device.services.links.emitUrl(url);
   await device.waitUntilIdle();
-}
-
-async function readStoredText() {
-  await device.terminateApp();
-  return [...device.services.storage.items.values()].join();
 }
 
 describe('an emailed link', () => {
@@ -65,12 +60,19 @@ describe('an emailed link', () => {
     expect(getToast()).toBeNull();
   });
 
-  it('is not spent while an account is signed in', async () => {
+  it('is not verified while an account is signed in', async () => {
     await device.store.dispatch(signInWithGoogle());
 
     await openLink();
 
     expect(device.api.getRequests('verifySignInEmail')).toEqual([]);
+  });
+
+  it('shows a notice while an account is signed in', async () => {
+    await device.store.dispatch(signInWithGoogle());
+
+    await openLink();
+
     expect(getToast().title).toBe("You're already signed in");
   });
 
@@ -99,7 +101,7 @@ describe('an emailed link', () => {
 
     await openLink();
 
-    expect(await readStoredText()).not.toContain('link-secret');
+    expect(await device.readStoredText()).not.toContain('link-secret');
   });
 
   it('is not confused with an invite link', async () => {
@@ -123,22 +125,20 @@ describe('the requested address', () => {
 
     await device.restartApp();
 
-    expect(selectEmailRequest(device.store.getState())?.email).toBe(expected);
+    expect(device.select(selectEmailRequest)?.email).toBe(expected);
   });
 
   it('is removed from disk by a sign-in', async () => {
     await openLink();
 
-    expect(await readStoredText()).not.toContain(EMAIL);
+    expect(await device.readStoredText()).not.toContain(EMAIL);
   });
 });
 
 describe('a provider', () => {
   it("sends Apple's first-time name again after a failure and a restart", async () => {
     device.services.identity.setNextCredential(FIRST_APPLE_CREDENTIAL);
-    device.api.setHandler('signInWithProvider', () =>
-      buildErrorResponse(503, 'service_unavailable'),
-    );
+    device.api.setHandler('signInWithProvider', buildUnavailableResponse);
     await device.store.dispatch(signInWithApple());
     await device.restartApp();
 
@@ -153,7 +153,7 @@ describe('a provider', () => {
 
     await device.store.dispatch(signInWithApple());
 
-    expect(await readStoredText()).not.toContain('Miriam Okafor');
+    expect(await device.readStoredText()).not.toContain('Miriam Okafor');
   });
 
   it('does not replace a session that a link started meanwhile', async () => {

@@ -3,13 +3,16 @@ import {
   buildLocalVideo,
 } from '../../../dev/app/fakes/buildLocalMedia';
 import {
-  addStoryHandlers,
-  buildGoerData,
-  UPLOAD_RESPONSE,
-} from '../../../testUtils/authoring';
-import { buildErrorResponse } from '../../../testUtils/createFakeApi';
+  buildErrorResponse,
+  buildUnavailableResponse,
+} from '../../../testUtils/createFakeApi';
 import { launchTestDevice } from '../../../testUtils/createTestDevice';
-import { buildStory } from '../../../testUtils/factories';
+import {
+  buildGoerData,
+  buildStory,
+  UPLOAD_RESPONSE,
+} from '../../../testUtils/factories';
+import { addStoryHandlers } from '../../../testUtils/goerHandlers';
 import { storyDraftRemoved } from '../../reducers/storyDrafts';
 import {
   selectHasUnsavedEdits,
@@ -31,11 +34,10 @@ const savedStarter = buildStory();
 let device;
 
 const dispatch = (action) => device.store.dispatch(action);
-const getDraft = () =>
-  selectStoryDraft(device.store.getState(), NEW_UPDATE.id, 'update');
-const hasUpdateDraft = () => selectHasUpdateDraft(device.store.getState());
+const getDraft = () => device.select(selectStoryDraft, NEW_UPDATE.id, 'update');
+const hasUpdateDraft = () => device.select(selectHasUpdateDraft);
 const hasStarterEdits = () =>
-  selectHasUnsavedEdits(device.store.getState(), savedStarter.id);
+  device.select(selectHasUnsavedEdits, savedStarter.id);
 const listSavedFileUris = () => [...device.services.draftFiles.files.values()];
 
 function submitDraft(signal = new AbortController().signal) {
@@ -49,9 +51,7 @@ function submitDraft(signal = new AbortController().signal) {
 }
 
 async function submitWithFailingSave() {
-  device.api.setHandler('createStory', () =>
-    buildErrorResponse(503, 'service_unavailable'),
-  );
+  device.api.setHandler('createStory', buildUnavailableResponse);
   await submitDraft();
   addStoryHandlers(device);
 }

@@ -20,13 +20,21 @@ describe('a phone that leaves New York', () => {
     });
   });
 
-  it('reminds at 22:00 Pacific, and keeps the dates of earlier prayers', async () => {
+  it('reminds at 22:00 Pacific', async () => {
     await device.startStretch({ reminderTime: '22:00' });
     await device.recordPrayer();
 
     await changeTimeZone(LOS_ANGELES);
 
     expect(device.listScheduledTimes()).toEqual(['03-03T06:00', '03-04T06:00']);
+  });
+
+  it('keeps the dates of earlier prayers', async () => {
+    await device.startStretch({ reminderTime: '22:00' });
+    await device.recordPrayer();
+
+    await changeTimeZone(LOS_ANGELES);
+
     expect(device.select(selectPrayerEvents)).toMatchObject([
       { localDate: '2027-03-01' },
     ]);
@@ -40,9 +48,9 @@ describe('a phone that leaves New York', () => {
     await device.launchApp();
     await device.returnToForeground();
 
-    expect(
-      device.api.getRequests('updateStretch').map(({ body }) => body),
-    ).toEqual([{ timezone: LOS_ANGELES }]);
+    expect(device.api.getRequestBodies('updateStretch')).toEqual([
+      { timezone: LOS_ANGELES },
+    ]);
   });
 
   it.each([

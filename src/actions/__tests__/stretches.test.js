@@ -1,4 +1,7 @@
-import { buildErrorResponse } from '../../../testUtils/createFakeApi';
+import {
+  buildErrorResponse,
+  buildUnavailableResponse,
+} from '../../../testUtils/createFakeApi';
 import { buildStretch } from '../../../testUtils/factories';
 import {
   selectDefaultReminderTime,
@@ -21,11 +24,6 @@ const getStretchId = () => device.getSummary().stretch.id;
 
 const listStretchWrites = () =>
   device.api.getRequests().filter(({ name }) => name.endsWith('Stretch'));
-
-function reconnectNetwork() {
-  device.services.network.setOnline(true);
-  return device.waitUntilIdle();
-}
 
 beforeEach(async () => {
   device = await launchReminderDevice();
@@ -72,7 +70,7 @@ describe('a stretch started offline', () => {
     await device.startStretch({ cadence: 'every2' });
     await device.restartApp();
 
-    await reconnectNetwork();
+    await device.setOnline(true);
 
     expect(listStretchWrites()).toMatchObject([
       { name: 'createStretch', body: { cadence: 'daily' } },
@@ -90,7 +88,7 @@ describe('a stretch started offline', () => {
       buildErrorResponse(409, 'stretch_already_active'),
     );
 
-    await reconnectNetwork();
+    await device.setOnline(true);
 
     expect(device.listScheduledTimes()).toEqual(['03-01T08:00']);
     expect(device.select(selectToast).content.message).toMatch(
@@ -109,7 +107,7 @@ describe('a change of reminder time', () => {
   }
 
   it.each([
-    ['a 503', () => buildErrorResponse(503, 'service_unavailable')],
+    ['a 503', buildUnavailableResponse],
     ["a proxy's 403", () => new Response('<html></html>', { status: 403 })],
   ])('survives %s and a refresh', async (description, buildResponse) => {
     await changeTimeWithResponse(buildResponse);
@@ -133,10 +131,8 @@ describe('a change of reminder time', () => {
     });
   });
 
-  it('leaves the phone with its team', async () => {
-    await changeTimeWithResponse(() =>
-      buildErrorResponse(503, 'service_unavailable'),
-    );
+  it('is discarded when the membership ends', async () => {
+    await changeTimeWithResponse(buildUnavailableResponse);
     device.serverData.teams = [];
 
     await device.dispatch(refreshAllData());
@@ -172,7 +168,7 @@ describe('a snooze to an unplanned day', () => {
   });
 });
 
-describe('a stretch past its end date that the server still calls active', () => {
+describe('a stretch past its end date that the server still reports as active', () => {
   beforeEach(async () => {
     await device.startStretch();
     await device.setNow('2027-03-04T07:00Z');

@@ -1,4 +1,7 @@
-import { buildErrorResponse } from '../../../testUtils/createFakeApi';
+import {
+  buildUnauthorizedResponse,
+  buildUnavailableResponse,
+} from '../../../testUtils/createFakeApi';
 import { launchTestDevice } from '../../../testUtils/createTestDevice';
 import { buildStory, buildTeam, TEAM_ID } from '../../../testUtils/factories';
 import { callEndpoint } from '../../api/callEndpoint';
@@ -18,8 +21,6 @@ beforeEach(async () => {
   device = await launchTestDevice({ teams: [team], stories: [buildStory()] });
 });
 
-afterEach(() => jest.useRealTimers());
-
 describe('refresh', () => {
   it.each([1, 20])('takes 4 requests for %i teams', async (teamCount) => {
     device.serverData.teams = Array.from({ length: teamCount }, (_, index) =>
@@ -27,35 +28,31 @@ describe('refresh', () => {
     );
     const initialRequestCount = device.api.getRequests().length;
 
-    await device.store.dispatch(refreshAllData());
-    await device.waitUntilIdle();
+    await device.dispatch(refreshAllData());
 
     expect(device.api.getRequests()).toHaveLength(initialRequestCount + 4);
   });
 
   it('times out after 15 seconds', async () => {
-    jest.useFakeTimers();
     device.api.setHandler('listTeams', () => new Promise(() => {}));
 
     const refresh = device.store.dispatch(refreshAllData());
     await jest.advanceTimersByTimeAsync(15_000);
     await refresh;
 
-    expect(
-      getErrorMessage(selectRefreshError(device.store.getState())),
-    ).toMatch(/took too long/);
+    expect(getErrorMessage(device.select(selectRefreshError))).toMatch(
+      /took too long/,
+    );
   });
 
   it('drops a lost team even when the stories request fails', async () => {
     device.serverData.teams = [];
-    device.api.setHandler('listStories', () =>
-      buildErrorResponse(503, 'service_unavailable'),
-    );
+    device.api.setHandler('listStories', buildUnavailableResponse);
 
     await device.store.dispatch(refreshAllData());
 
-    expect(selectTeam(device.store.getState(), TEAM_ID)).toBeUndefined();
-    expect(selectStories(device.store.getState())).toEqual([]);
+    expect(device.select(selectTeam, TEAM_ID)).toBeUndefined();
+    expect(device.select(selectStories)).toEqual([]);
   });
 
   it('stores a response whose tag was invalidated while it was in flight', async () => {
@@ -67,16 +64,14 @@ describe('refresh', () => {
     device.store.dispatch(cacheInvalidated(['stories']));
     await device.waitUntilIdle();
 
-    expect(selectStories(device.store.getState())).toEqual([]);
+    expect(device.select(selectStories)).toEqual([]);
   });
 
   it('never undoes a write that completed while it was in flight', async () => {
     const renamedTeam = { ...team, name: 'Valley Clinic' };
     device.api.setHandler('renameTeam', () => renamedTeam);
     device.api.setHandler('listTeams', async () => {
-      device.api.setHandler('listTeams', () =>
-        buildErrorResponse(503, 'service_unavailable'),
-      );
+      device.api.setHandler('listTeams', buildUnavailableResponse);
       await device.store.dispatch(
         callEndpoint(api.endpoints.renameTeam, {
           teamId: TEAM_ID,
@@ -86,12 +81,9 @@ describe('refresh', () => {
       return [team];
     });
 
-    await device.store.dispatch(refreshAllData());
-    await device.waitUntilIdle();
+    await device.dispatch(refreshAllData());
 
-    expect(selectTeam(device.store.getState(), TEAM_ID).name).toBe(
-      'Valley Clinic',
-    );
+    expect(device.select(selectTeam, TEAM_ID).name).toBe('Valley Clinic');
   });
 
   it("is not needed to drop a team's stories after leaving it", async () => {
@@ -105,7 +97,7 @@ describe('refresh', () => {
       }),
     );
 
-    expect(selectStories(device.store.getState())).toEqual([]);
+    expect(device.select(selectStories)).toEqual([]);
   });
 
   it("is needed again for a team's stories after rejoining it", () => {
@@ -113,9 +105,7 @@ describe('refresh', () => {
 
     device.store.dispatch(cacheUpdated({ teams: [team] }));
 
-    expect(selectAreStoriesLoaded(device.store.getState(), TEAM_ID)).toBe(
-      false,
-    );
+    expect(device.select(selectAreStoriesLoaded, TEAM_ID)).toBe(false);
   });
 });
 
@@ -123,14 +113,8 @@ describe('the WebSocket', () => {
   const getSocket = () => device.services.webSockets.getLatest();
 
   it.each([
-    [
-      'a stories frame arrives',
-      () => getSocket().emitMessage({ topic: 'stories' }),
-    ],
-    [
-      'a teams frame arrives',
-      () => getSocket().emitMessage({ topic: 'teams' }),
-    ],
+    ['a stories frame arrives', () => device.emitLiveUpdate('stories')],
+    ['a teams frame arrives', () => device.emitLiveUpdate('teams')],
     ['it opens', () => getSocket().emitOpen()],
   ])('refreshes the stories when %s', async (description, emitEvent) => {
     device.serverData.stories = [];
@@ -138,12 +122,10 @@ describe('the WebSocket', () => {
     emitEvent();
     await device.waitUntilIdle();
 
-    expect(selectStories(device.store.getState())).toEqual([]);
+    expect(device.select(selectStories)).toEqual([]);
   });
 
   it('reconnects after it drops', async () => {
-    jest.useFakeTimers();
-
     getSocket().emitClose();
     await jest.advanceTimersByTimeAsync(1000);
 
@@ -157,13 +139,11 @@ describe('the WebSocket', () => {
   });
 
   it('ends a revoked session', async () => {
-    device.api.setHandler('getProfile', () =>
-      buildErrorResponse(401, 'invalid_session'),
-    );
+    device.api.setHandler('getProfile', buildUnauthorizedResponse);
 
     getSocket().emitClose(4401);
     await device.waitUntilIdle();
 
-    expect(selectSessionStatus(device.store.getState())).toBe('signedOut');
+    expect(device.select(selectSessionStatus)).toBe('signedOut');
   });
 });

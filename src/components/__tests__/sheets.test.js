@@ -6,10 +6,6 @@ import { ActionSheet } from '../ActionSheet';
 import { ConfirmationSheet } from '../ConfirmationSheet';
 import { Sheet } from '../Sheet';
 
-beforeEach(() => {
-  jest.useFakeTimers();
-});
-
 function pressButton(name) {
   fireEvent.press(screen.getByRole('button', { name }));
 }

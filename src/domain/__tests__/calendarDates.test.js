@@ -7,7 +7,7 @@ import {
   getTimestamp,
 } from '../calendarDates';
 
-import { PROPERTY_OPTIONS } from './factories';
+import { PROPERTY_OPTIONS } from './propertyOptions';
 
 describe('getLocalDate', () => {
   it.each([

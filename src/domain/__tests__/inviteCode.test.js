@@ -9,7 +9,7 @@ import {
   parseInviteLink,
 } from '../inviteCode';
 
-import { PROPERTY_OPTIONS } from './factories';
+import { PROPERTY_OPTIONS } from './propertyOptions';
 
 const CODE = 'K7MQ4XRA';
 const LINK = `https://app.example.org/join#${CODE}`;
@@ -42,7 +42,7 @@ describe('parseInviteCode', () => {
     ['quotation marks and a full stop', '“K7MQ 4XRA”.'],
     ['a link', LINK],
     ['a message', `Join us!\n${LINK}\nOr type this code: K7MQ 4XRA`],
-  ])('accepts %s', (_description, text) => {
+  ])('accepts %s', (description, text) => {
     expect(parseInviteCode(text)).toBe(CODE);
   });
 
@@ -57,7 +57,7 @@ describe('parseInviteCode', () => {
     ['a Cyrillic look-alike', '\u041A7MQ4XRA'],
     ['a sentence with an 8-letter word', 'We pray together'],
     ['a megabyte of unfinished links', 'https://a.org/join?'.repeat(55_000)],
-  ])('rejects %s', (_description, text) => {
+  ])('rejects %s', (description, text) => {
     expect(parseInviteCode(text)).toBeNull();
   });
 

@@ -7,9 +7,10 @@ import {
   parsePastedText,
 } from '../inviteCodeEntry';
 
+import { PROPERTY_OPTIONS } from './propertyOptions';
+
 const CODE = 'K7MQ4XRA';
 const LINK = `https://alongside.test/join#${CODE}`;
-const PROPERTY_OPTIONS = { seed: 1 };
 
 const partialCodeArbitrary = fc.stringMatching(/^[A-Z2-9]{0,8}$/);
 

@@ -1,12 +1,15 @@
 import {
+  buildPrayerEvent,
+  buildPrayerEvents,
+  buildStretch,
+} from '../../../testUtils/factories';
+import {
   computeEndDate,
   computePlannedDates,
   computeStretchProgress,
   getStretchState,
   isPlannedDate,
 } from '../plannedDays';
-
-import { buildPrayerEvent, buildStretch } from './factories';
 
 describe('computeEndDate', () => {
   it.each([
@@ -48,12 +51,12 @@ describe('isPlannedDate', () => {
 
 describe('computeStretchProgress', () => {
   it('counts 4 of 7 for prayers on 4 days of a daily week', () => {
-    const prayerEvents = [
+    const prayerEvents = buildPrayerEvents([
       '2027-03-01',
       '2027-03-02',
       '2027-03-04',
       '2027-03-07',
-    ].map((localDate) => buildPrayerEvent({ localDate }));
+    ]);
 
     const progress = computeStretchProgress({
       stretch: buildStretch(),
@@ -81,7 +84,7 @@ describe('computeStretchProgress', () => {
     ['on an unplanned day', { localDate: '2027-03-02' }],
     ['before the stretch', { localDate: '2027-02-27' }],
     ['for another team', { teamId: 'team-2' }],
-  ])('ignores a prayer %s', (_description, eventFields) => {
+  ])('ignores a prayer %s', (description, eventFields) => {
     const stretch = buildStretch({ cadence: 'every2' });
     const prayerEvents = [buildPrayerEvent(eventFields)];
 

@@ -1,15 +1,18 @@
+import { buildPrayerEvent, buildStretch } from '../../../testUtils/factories';
 import {
   computeOverdueReminders,
   computeReminderSchedule,
 } from '../reminderSchedule';
 
-import { buildPrayerEvent, buildStretch } from './factories';
 import { listReminderTimes } from './listReminderTimes';
 
 describe('computeReminderSchedule', () => {
   it('identifies reminders by stretch and date, and a snooze by its instant', () => {
     const stretches = [
-      buildStretch({ snoozedUntil: '2027-03-06T09:00:00.000123Z' }),
+      buildStretch({
+        id: 'stretch-1',
+        snoozedUntil: '2027-03-06T09:00:00.000123Z',
+      }),
     ];
 
     const schedule = computeReminderSchedule({
@@ -180,7 +183,7 @@ describe('computeReminderSchedule', () => {
         ['03-06T08:00', '03-07T08:00'],
       ],
       ['does not fire after endDate', '2027-03-08T00:00:00Z', []],
-    ])('%s', (_description, snoozedUntil, expected) => {
+    ])('%s', (description, snoozedUntil, expected) => {
       expect(
         listReminderTimes(buildStretch({ snoozedUntil }), '2027-03-06T07:00Z'),
       ).toEqual(expected);
@@ -214,7 +217,7 @@ describe('computeOverdueReminders at 08:10 on the second day', () => {
 
   it("returns only today's 08:00 reminder", () => {
     const reminders = computeOverdueReminders({
-      stretches: [buildStretch()],
+      stretches: [buildStretch({ id: 'stretch-1' })],
       prayerEvents: [],
       now,
     });

@@ -1,10 +1,10 @@
+import { buildPrayerEvent, buildStretch } from '../../../testUtils/factories';
 import {
   computeSnoozeOptions,
   findTodayReminderTimestamp,
   rescheduleStretch,
 } from '../snooze';
 
-import { buildPrayerEvent, buildStretch } from './factories';
 import { listReminderTimes } from './listReminderTimes';
 
 function listOptions(stretch, reminderInstant, tapInstant) {
@@ -155,7 +155,7 @@ describe('findTodayReminderTimestamp at noon on the second day', () => {
       { reminderTime: '21:00', snoozedUntil: '2027-03-02T08:00:00Z' },
       '21:00',
     ],
-  ])('finds %s', (_description, stretchFields, expectedTime) => {
+  ])('finds %s', (description, stretchFields, expectedTime) => {
     const stretch = buildStretch(stretchFields);
 
     const timestamp = findTodayReminderTimestamp({
@@ -171,7 +171,7 @@ describe('findTodayReminderTimestamp at noon on the second day', () => {
     ['on an unplanned day', { cadence: 'every2' }],
     ['when snoozed to tomorrow', { snoozedUntil: '2027-03-03T08:00:00Z' }],
     ['for an ended stretch', { state: 'ended' }],
-  ])('finds none %s', (_description, stretchFields) => {
+  ])('finds none %s', (description, stretchFields) => {
     const stretch = buildStretch(stretchFields);
 
     expect(
@@ -239,7 +239,7 @@ describe('rescheduleStretch on Friday at 20:00 in New York', () => {
   it.each([
     ['a "1 hour" snooze', '2027-03-05T20:45:00-05:00'],
     ['a fired "Tomorrow" snooze', '2027-03-05T19:30:00-05:00'],
-  ])('does not move %s', (_description, snoozedUntil) => {
+  ])('does not move %s', (description, snoozedUntil) => {
     const stretch = buildSnoozedStretch(snoozedUntil);
 
     const changedStretch = rescheduleStretch(

@@ -1,9 +1,10 @@
 import * as fc from 'fast-check';
 
+import { buildStory } from '../../../testUtils/factories';
 import { limitCachedStories } from '../storyCache';
 import { findNewestStory } from '../storySelection';
 
-import { buildStory, PROPERTY_OPTIONS } from './factories';
+import { PROPERTY_OPTIONS } from './propertyOptions';
 import { simulateWalks } from './simulateWalks';
 
 const TEAM_IDS = Array.from({ length: 20 }, (_, index) => `team-${index}`);

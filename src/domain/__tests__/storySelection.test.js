@@ -1,14 +1,18 @@
 import {
+  buildPrayerEvent,
+  buildStory,
+  buildUpdate,
+} from '../../../testUtils/factories';
+import {
   applyPrayerEvents,
   findNewestStory,
   hasUnprayedUpdate,
   selectNextStory,
 } from '../storySelection';
 
-import { buildPrayerEvent, buildStory } from './factories';
 import { simulateWalks } from './simulateWalks';
 
-const draft = buildStory({ id: 'draft', status: 'draft', publishedAt: null });
+const draft = buildUpdate({ id: 'draft', status: 'draft', publishedAt: null });
 // The second starter was published before the first.
 const starter2 = buildStory({
   id: 'starter-2',
@@ -23,11 +27,11 @@ const starter1 = buildStory({
   publishedAt: '2027-01-02T00:00:00Z',
 });
 // As strings, these two instants sort in the wrong order.
-const oldUpdate = buildStory({
+const oldUpdate = buildUpdate({
   id: 'old-update',
   publishedAt: '2027-02-01T00:00:00Z',
 });
-const newUpdate = buildStory({
+const newUpdate = buildUpdate({
   id: 'new-update',
   publishedAt: '2027-02-01T00:00:00.250000Z',
 });
@@ -86,8 +90,8 @@ describe('selectNextStory', () => {
   });
 
   it('breaks a tie between updates independently of the input order', () => {
-    const first = buildStory({ id: 'a' });
-    const second = buildStory({ id: 'b' });
+    const first = buildUpdate({ id: 'a' });
+    const second = buildUpdate({ id: 'b' });
 
     expect(selectNextStory([first, second])).toBe(
       selectNextStory([second, first]),
@@ -115,13 +119,14 @@ describe('hasUnprayedUpdate', () => {
     [false, 'a prayed update', markPrayed(newUpdate, 1, '2027-03-01')],
     [false, 'an unprayed starter', starter1],
     [false, 'a draft', draft],
-  ])('is %s for %s', (expected, _description, story) => {
+  ])('is %s for %s', (expected, description, story) => {
     expect(hasUnprayedUpdate([story])).toBe(expected);
   });
 });
 
 describe('applyPrayerEvents', () => {
   const story = buildStory({
+    id: 'story-1',
     prayerCount: 1,
     lastPrayedAt: '2027-03-01T09:00:00.120000Z',
   });

@@ -1,16 +1,18 @@
 import { screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import { buildLocalVideo } from '../../../dev/app/fakes/buildLocalMedia';
+import { pressHardwareBack } from '../../../testUtils/deviceEvents';
 import {
   buildGuidedDrafts,
   UPLOAD_RESPONSE,
-} from '../../../testUtils/authoring';
+} from '../../../testUtils/factories';
 import {
   chooseMediaSource,
   openGoerScreen,
   pickVideo,
   writeUpdate,
-} from '../../../testUtils/authoringScreens';
+} from '../../../testUtils/goerScreens';
 import { enterText, pressControl } from '../../../testUtils/renderApp';
 
 it('acceptance 10: a 90-second video is rejected with the 60-second limit message', async () => {
@@ -58,3 +60,18 @@ it('posts a video from the recorder', async () => {
     },
   ]);
 });
+
+if (Platform.OS === 'android') {
+  it('keeps a recording that the hardware back button ends', async () => {
+    await openGoerScreen('Post update');
+    await chooseMediaSource('Record a video');
+    await pressControl('Continue');
+    await pressControl('Start recording');
+
+    await pressHardwareBack();
+
+    expect(
+      await screen.findByRole('button', { name: 'Change video' }),
+    ).toBeOnTheScreen();
+  });
+}

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildErrorResponse } from '../../../testUtils/createFakeApi';
+import { buildUnavailableResponse } from '../../../testUtils/createFakeApi';
 import { buildTeam } from '../../../testUtils/factories';
 import {
   findTab,
@@ -26,10 +26,7 @@ it.each([
 
 it('opens the tabs when Retry follows a failed first refresh', async () => {
   const device = await renderApp({
-    arrange: ({ api }) =>
-      api.setHandler('listTeams', () =>
-        buildErrorResponse(503, 'service_unavailable'),
-      ),
+    arrange: ({ api }) => api.setHandler('listTeams', buildUnavailableResponse),
   });
   await screen.findByText(/can't do that right now/);
   device.api.setHandler('listTeams', () => []);

@@ -1,14 +1,19 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildStretch, buildTeam } from '../../../testUtils/factories';
-import { openTab, pressControl } from '../../../testUtils/renderApp';
+import { setNow } from '../../../testUtils/deviceEvents';
 import {
   buildPrayerEvents,
+  buildStretch,
+  buildTeam,
+} from '../../../testUtils/factories';
+import { openTab, pressControl } from '../../../testUtils/renderApp';
+import {
+  advanceToPrayerStep,
   renderActiveStretch,
   renderSenderApp,
   renderStretchSetup,
-  setNow,
-} from '../../../testUtils/stretchScreens';
+  TEAM_COVER_NAME,
+} from '../../../testUtils/senderScreens';
 
 const listDeliveredInstants = ({ services }) =>
   services.notifications.deliveries.map(({ timestamp }) =>
@@ -16,7 +21,7 @@ const listDeliveredInstants = ({ services }) =>
   );
 
 async function completeWalk() {
-  await pressControl('Next');
+  await advanceToPrayerStep();
   await pressControl('I prayed');
 }
 
@@ -93,7 +98,7 @@ describe('starting a stretch', () => {
 
   it('asks again after "Not now" on the general explanation', async () => {
     await renderSenderApp({ permission: 'undetermined' });
-    await pressControl(/^Highland Clinic/);
+    await pressControl(TEAM_COVER_NAME);
     await completeWalk();
     await pressControl('Not now');
 

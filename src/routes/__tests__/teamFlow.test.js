@@ -1,13 +1,17 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildGoerData, buildGuidedDrafts } from '../../../testUtils/authoring';
 import { buildErrorResponse } from '../../../testUtils/createFakeApi';
-import { buildProfile, buildTeam } from '../../../testUtils/factories';
-import { enterText, openTab, pressControl } from '../../../testUtils/renderApp';
+import { emitLiveUpdate } from '../../../testUtils/deviceEvents';
 import {
   buildActivityItem,
-  renderGoerApp,
-} from '../../../testUtils/teamScreens';
+  buildGoerData,
+  buildGuidedDrafts,
+  buildProfile,
+  buildTeam,
+  NOTE,
+} from '../../../testUtils/factories';
+import { renderGoerApp } from '../../../testUtils/goerScreens';
+import { enterText, openTab, pressControl } from '../../../testUtils/renderApp';
 
 const findHeading = (name) => screen.findByRole('heading', { name });
 
@@ -37,18 +41,14 @@ async function fillCreateTeamForm({
 }
 
 it('acceptance 4: Prayer Activity shows the sender, story and note of a prayer as it arrives', async () => {
-  const { serverData, services } = await renderGoerApp();
+  const device = await renderGoerApp();
   await openTab('Prayers');
   await findHeading('No prayers yet');
-  serverData.activityItems = [
-    buildActivityItem({ note: 'Praying for the clinic' }),
-  ];
+  device.serverData.activityItems = [buildActivityItem({ note: NOTE })];
 
-  await act(async () =>
-    services.webSockets.getLatest().emitMessage({ topic: 'activity' }),
-  );
+  await emitLiveUpdate(device, 'activity');
 
-  expect(await screen.findByText('Praying for the clinic')).toBeOnTheScreen();
+  expect(await screen.findByText(NOTE)).toBeOnTheScreen();
   expect(
     screen.getByRole('button', { name: 'Ruth, Who I am, 7:00 AM' }),
   ).toBeOnTheScreen();

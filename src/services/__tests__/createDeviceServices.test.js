@@ -59,10 +59,6 @@ it('reads config from the app configuration', () => {
 });
 
 describe('clock', () => {
-  afterEach(() => {
-    jest.useRealTimers();
-  });
-
   it('returns a time zone that changed since the previous call', () => {
     getCalendars.mockReturnValue([{ timeZone: 'America/New_York' }]);
     services.clock.getTimeZone();

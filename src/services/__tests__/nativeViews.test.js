@@ -64,13 +64,6 @@ describe('VideoRecorder', () => {
     return recorderRef.current.startRecording(60);
   }
 
-  beforeEach(() => {
-    jest.useFakeTimers();
-  });
-  afterEach(() => {
-    jest.useRealTimers();
-  });
-
   it('records 720p H.264 at a bounded bitrate and duration', async () => {
     await recordVideo(1000);
 

@@ -6,6 +6,7 @@ import notifee, {
 } from '@notifee/react-native';
 import { Linking, NativeModules, Platform } from 'react-native';
 
+import { NOW } from '../../../testUtils/factories';
 import { createNotifications } from '../notifications/createNotifications';
 
 // Only the native module is replaced, so every payload passes through notifee's validators.
@@ -47,7 +48,7 @@ const REMINDER = {
   title: 'Clinic team',
   body: 'A moment to pray',
 };
-const FUTURE_TIMESTAMP = Date.now() + 3_600_000;
+const FUTURE_TIMESTAMP = Date.parse(NOW) + 3_600_000;
 
 function setNativeSettings({
   authorizationStatus = AuthorizationStatus.AUTHORIZED,

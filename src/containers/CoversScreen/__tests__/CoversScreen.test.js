@@ -1,21 +1,22 @@
 import { act, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
-import { buildErrorResponse } from '../../../../testUtils/createFakeApi';
-import { buildTeam } from '../../../../testUtils/factories';
+import { buildUnavailableResponse } from '../../../../testUtils/createFakeApi';
+import {
+  refreshWithServerData,
+  setOnline,
+} from '../../../../testUtils/deviceEvents';
+import { buildTeam, buildUpdate } from '../../../../testUtils/factories';
 import { pressControl, reopenApp } from '../../../../testUtils/renderApp';
 import {
-  actUntilIdle,
-  buildUpdate,
-  refreshWithServerData,
-  renderCovers,
+  EMPTY_COVERS_TITLE,
+  renderSenderApp,
   STARTERS,
   TEAM_COVER_NAME,
-} from '../../../../testUtils/storyWalk';
+} from '../../../../testUtils/senderScreens';
 
 const WAITING_TEAM = buildTeam({ status: 'pending' });
 const CLOSED_TEAM = buildTeam({ archived: true, name: null, goerName: null });
-const EMPTY_TITLE = 'Ask your goer for an invite code';
 
 describe('Covers', () => {
   it.each([
@@ -25,7 +26,7 @@ describe('Covers', () => {
       [...STARTERS, buildUpdate()],
     ],
   ])('names a cover "%s"', async (expectedName, stories) => {
-    await renderCovers({ stories });
+    await renderSenderApp({ stories });
 
     expect(
       screen.getByRole('button', { name: TEAM_COVER_NAME }),
@@ -33,37 +34,43 @@ describe('Covers', () => {
   });
 
   it.each([
-    [EMPTY_TITLE, { teams: [] }],
+    [EMPTY_COVERS_TITLE, { teams: [] }],
     ['No stories yet', { stories: [] }],
     ['Waiting for approval', { teams: [WAITING_TEAM] }],
     ['This team has closed', { teams: [CLOSED_TEAM] }],
   ])('shows "%s"', async (expectedText, serverData) => {
-    await renderCovers(serverData);
+    await renderSenderApp(serverData);
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 
-  it('shows that stories are loading when only the team is cached', async () => {
-    const device = await renderCovers();
+  it.each([
+    ['Loading stories…', 'is pending', () => new Promise(() => {})],
+    ["Stories haven't loaded yet", 'fails', buildUnavailableResponse],
+  ])(
+    'shows "%s" when the request for uncached stories %s',
+    async (expectedText, description, listStories) => {
+      const device = await renderSenderApp();
 
-    await reopenApp(device, () => {
-      device.services.storage.items.delete('persist:stories');
-      device.api.setHandler('listStories', () => new Promise(() => {}));
-    });
+      await reopenApp(device, () => {
+        device.services.storage.items.delete('persist:stories');
+        device.api.setHandler('listStories', listStories);
+      });
 
-    expect(await screen.findByText('Loading stories…')).toBeOnTheScreen();
-  });
+      expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+    },
+  );
 
   it('shows a badge while offline', async () => {
-    const device = await renderCovers();
+    const device = await renderSenderApp();
 
-    await actUntilIdle(device, () => device.services.network.setOnline(false));
+    await setOnline(device, false);
 
     expect(screen.getByText('Offline')).toBeOnTheScreen();
   });
 
   it('shows a new update after a pull to refresh', async () => {
-    const { serverData } = await renderCovers();
+    const { serverData } = await renderSenderApp();
     serverData.stories = [buildUpdate()];
 
     await act(screen.UNSAFE_getByType(RefreshControl).props.onRefresh);
@@ -72,10 +79,8 @@ describe('Covers', () => {
   });
 
   it('shows a new update when Retry follows a failed refresh', async () => {
-    const device = await renderCovers();
-    device.api.setHandler('listStories', () =>
-      buildErrorResponse(503, 'service_unavailable'),
-    );
+    const device = await renderSenderApp();
+    device.api.setHandler('listStories', buildUnavailableResponse);
     await refreshWithServerData(device, {});
     device.api.setHandler('listStories', () => [buildUpdate()]);
 
@@ -86,7 +91,10 @@ describe('Covers', () => {
   });
 
   it('explains notifications from a waiting cover', async () => {
-    await renderCovers({ teams: [WAITING_TEAM], permission: 'undetermined' });
+    await renderSenderApp({
+      teams: [WAITING_TEAM],
+      permission: 'undetermined',
+    });
 
     await pressControl('Notify me');
 
@@ -99,7 +107,7 @@ describe('Covers', () => {
     ['Withdraw', 'Withdraw request', WAITING_TEAM],
     ['Dismiss this cover', 'Dismiss team', CLOSED_TEAM],
   ])('removes a cover on "%s"', async (actionName, confirmName, team) => {
-    const { api, serverData } = await renderCovers({ teams: [team] });
+    const { api, serverData } = await renderSenderApp({ teams: [team] });
     api.setHandler('endMembership', () => {
       serverData.teams = [];
     });
@@ -107,7 +115,7 @@ describe('Covers', () => {
     await pressControl(actionName);
     await pressControl(confirmName);
 
-    expect(await screen.findByText(EMPTY_TITLE)).toBeOnTheScreen();
+    expect(await screen.findByText(EMPTY_COVERS_TITLE)).toBeOnTheScreen();
   });
 });
 
@@ -119,7 +127,7 @@ describe('the story list', () => {
       publishedAt: '2027-02-01T00:00:00Z',
     });
     const newerUpdate = buildUpdate({ title: 'Newer story' });
-    await renderCovers({
+    await renderSenderApp({
       stories: [STARTERS[1], olderUpdate, STARTERS[0], newerUpdate],
     });
 
@@ -131,7 +139,7 @@ describe('the story list', () => {
   });
 
   it('opens a story that is not the next one', async () => {
-    await renderCovers();
+    await renderSenderApp();
     await pressControl('All stories from Hannah');
 
     await pressControl('Third story');
@@ -140,11 +148,11 @@ describe('the story list', () => {
   });
 
   it('closes when the sender is removed', async () => {
-    const device = await renderCovers();
+    const device = await renderSenderApp();
     await pressControl('All stories from Hannah');
 
     await refreshWithServerData(device, { teams: [] });
 
-    expect(await screen.findByText(EMPTY_TITLE)).toBeOnTheScreen();
+    expect(await screen.findByText(EMPTY_COVERS_TITLE)).toBeOnTheScreen();
   });
 });

@@ -1,20 +1,21 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import QRCode from 'react-native-qrcode-svg';
 
+import { buildUnavailableResponse } from '../../../../testUtils/createFakeApi';
 import {
-  addInviteHandlers,
-  buildInvite,
-  buildMember,
-} from '../../../../testUtils/invites';
+  emitLiveUpdate,
+  waitUntilSettled,
+} from '../../../../testUtils/deviceEvents';
+import { buildInvite, buildMember } from '../../../../testUtils/factories';
+import { addInviteHandlers } from '../../../../testUtils/goerHandlers';
+import { openInvite } from '../../../../testUtils/goerScreens';
 import {
-  emitMembershipFrame,
   enableSwitch,
-  failEndpoint,
-  openInvite,
-  UNAVAILABLE_MESSAGE,
-} from '../../../../testUtils/inviteScreens';
-import { enterText, pressControl } from '../../../../testUtils/renderApp';
+  enterText,
+  pressControl,
+} from '../../../../testUtils/renderApp';
 
+const UNAVAILABLE_MESSAGE = /Alongside can't do that right now/;
 const NAMES_SWITCH = 'Show my name and team';
 const APPROVAL_SWITCH = 'Approve new senders';
 const NAME_PATTERN = /Hannah|Highland Clinic/;
@@ -53,7 +54,7 @@ describe('the code', () => {
   it('is replaced by Regenerate even when the refetch fails', async () => {
     const device = await openInvite();
     await pressControl('Regenerate code');
-    failEndpoint(device, 'getInvite');
+    device.api.setHandler('getInvite', buildUnavailableResponse);
 
     await pressControl('Regenerate');
 
@@ -62,7 +63,8 @@ describe('the code', () => {
 
   it('loads on Retry after an error', async () => {
     const device = await openInvite({
-      arrange: (newDevice) => failEndpoint(newDevice, 'getInvite'),
+      arrange: ({ api }) =>
+        api.setHandler('getInvite', buildUnavailableResponse),
     });
     await screen.findByText(UNAVAILABLE_MESSAGE);
     addInviteHandlers(device);
@@ -91,20 +93,30 @@ it('shows a new join live', async () => {
   device.serverData.invite = buildInvite({ uses: 49 });
   device.serverData.members = [buildMember({ displayName: 'Joel' })];
 
-  await emitMembershipFrame(device);
+  await emitLiveUpdate(device, 'memberships');
 
   expect(await screen.findByText('49 of 200 places used')).toBeOnTheScreen();
   expect(await screen.findByText('Newest: Joel')).toBeOnTheScreen();
 });
 
-it('keeps the screen awake only while the QR code is full screen', async () => {
-  const { services } = await openInvite();
+describe('the full-screen QR code', () => {
+  let device;
 
-  await pressControl('Full screen');
-  expect(services.display.wakeLockCount).toBe(1);
+  beforeEach(async () => {
+    device = await openInvite();
+    await pressControl('Full screen');
+  });
 
-  await pressControl('Close');
-  await waitFor(() => expect(services.display.wakeLockCount).toBe(0));
+  it('holds a wake lock', () => {
+    expect(device.services.display.wakeLockCount).toBe(1);
+  });
+
+  it('releases the wake lock when it closes', async () => {
+    await pressControl('Close');
+    await waitUntilSettled();
+
+    expect(device.services.display.wakeLockCount).toBe(0);
+  });
 });
 
 describe('names', () => {
@@ -213,7 +225,8 @@ describe('the limit', () => {
   });
 
   it('keeps the typed number when saving fails', async () => {
-    failEndpoint(await openLimitSheet(), 'updateInvite');
+    const { api } = await openLimitSheet();
+    api.setHandler('updateInvite', buildUnavailableResponse);
     await enterText('Number of people', '350');
 
     await pressControl('Save');
@@ -253,7 +266,8 @@ describe('approval', () => {
   });
 
   it('returns to off when saving fails', async () => {
-    failEndpoint(await openInvite(), 'updateInvite');
+    const { api } = await openInvite();
+    api.setHandler('updateInvite', buildUnavailableResponse);
 
     await enableSwitch(APPROVAL_SWITCH);
 

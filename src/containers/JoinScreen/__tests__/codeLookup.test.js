@@ -1,7 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 
-import { buildErrorResponse } from '../../../../testUtils/createFakeApi';
+import {
+  buildErrorResponse,
+  buildUnavailableResponse,
+} from '../../../../testUtils/createFakeApi';
+import {
+  setOnline,
+  waitUntilSettled,
+} from '../../../../testUtils/deviceEvents';
 import {
   ACTIVE_CODE,
   buildPreview,
@@ -12,7 +19,7 @@ import {
   NOT_ACTIVE_MESSAGE,
   PREVIEW_MESSAGE,
   renderJoinScreen,
-} from '../../../../testUtils/join';
+} from '../../../../testUtils/joinScreens';
 import { enterText, pressControl } from '../../../../testUtils/renderApp';
 
 const enterCode = (text) => enterText('Invite code', text);
@@ -113,9 +120,9 @@ describe('a refused code', () => {
 
   it('costs no second attempt when the connection returns', async () => {
     const device = await enterRefusedCode();
-    await act(async () => device.services.network.setOnline(false));
-
-    await act(async () => device.services.network.setOnline(true));
+    await setOnline(device, false);
+    await setOnline(device, true);
+    await waitUntilSettled();
 
     expect(listLookedUpCodes(device)).toEqual([INACTIVE_CODE]);
   });
@@ -141,7 +148,8 @@ it('ignores the late answer for a code that was edited meanwhile', async () => {
   await screen.findByText('Checking your code…');
   await enterCode('K7MQ4XR');
 
-  await act(async () => resolveLookup(buildPreview()));
+  resolveLookup(buildPreview());
+  await waitUntilSettled();
 
   expect(screen.queryByText(PREVIEW_MESSAGE)).not.toBeOnTheScreen();
   expect(getCodeField()).toHaveDisplayValue('K7MQ4XR');
@@ -158,9 +166,7 @@ it('gives the minutes to wait after too many attempts', async () => {
 });
 
 it('opens the preview when Retry follows a server error', async () => {
-  const { api } = await launchWithLookupHandler(() =>
-    buildErrorResponse(503, 'service_unavailable'),
-  );
+  const { api } = await launchWithLookupHandler(buildUnavailableResponse);
   await screen.findByText("We couldn't check it");
   api.setHandler('previewInviteCode', () => buildPreview());
 

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { buildErrorResponse } from '../../../../testUtils/createFakeApi';
+import { openLink } from '../../../../testUtils/deviceEvents';
 import { buildTeam } from '../../../../testUtils/factories';
 import {
   ACTIVE_CODE,
@@ -9,9 +10,8 @@ import {
   launchFromInviteLink,
   NEW_PROFILE,
   NOT_ACTIVE_MESSAGE,
-  openLink,
   PREVIEW_MESSAGE,
-} from '../../../../testUtils/join';
+} from '../../../../testUtils/joinScreens';
 import {
   enterText,
   findTab,
@@ -24,8 +24,7 @@ async function openPreview(options) {
   return device;
 }
 
-const listRedemptions = ({ api }) =>
-  api.getRequests('redeemInviteCode').map(({ body }) => body);
+const listRedemptions = ({ api }) => api.getRequestBodies('redeemInviteCode');
 
 describe('Join', () => {
   it('sends the preview token once, however often it is pressed', async () => {

@@ -1,19 +1,18 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildUnavailableResponse } from '../../../../testUtils/createFakeApi';
+import { emitLiveUpdate } from '../../../../testUtils/deviceEvents';
+import { buildMember } from '../../../../testUtils/factories';
 import {
   addInviteHandlers,
-  buildMember,
   REGENERATED_CODE,
-} from '../../../../testUtils/invites';
+} from '../../../../testUtils/goerHandlers';
+import { openMembers, renderGoerApp } from '../../../../testUtils/goerScreens';
 import {
-  emitMembershipFrame,
   enableSwitch,
-  failEndpoint,
-  getMemberStatuses,
-  openMembers,
-  openWaitingList,
-} from '../../../../testUtils/inviteScreens';
-import { enterText, pressControl } from '../../../../testUtils/renderApp';
+  enterText,
+  pressControl,
+} from '../../../../testUtils/renderApp';
 
 const buildPendingMember = (displayName) =>
   buildMember({ displayName, status: 'pending' });
@@ -22,6 +21,17 @@ const buildMembers = (memberCount, status) =>
   Array.from({ length: memberCount }, (_, index) =>
     buildMember({ displayName: `Sender ${index}`, status }),
   );
+
+const getMemberStatuses = ({ serverData }) =>
+  Object.fromEntries(
+    serverData.members.map(({ displayName, status }) => [displayName, status]),
+  );
+
+async function openWaitingList(members) {
+  const device = await renderGoerApp({ members });
+  await pressControl(/waiting for approval/);
+  return device;
+}
 
 describe('senders', () => {
   it("show their join date in the phone's time zone", async () => {
@@ -65,9 +75,9 @@ describe('senders', () => {
   it('stay listed when a refresh fails', async () => {
     const device = await openMembers({ members: [buildMember()] });
     await screen.findByText('Ruth');
-    failEndpoint(device, 'listMembers');
+    device.api.setHandler('listMembers', buildUnavailableResponse);
 
-    await emitMembershipFrame(device);
+    await emitLiveUpdate(device, 'memberships');
 
     await screen.findByText('This list may be out of date');
     expect(screen.getByText('Ruth')).toBeOnTheScreen();
@@ -100,7 +110,7 @@ describe('removal', () => {
   });
 
   it('retries only the regeneration when that failed', async () => {
-    failEndpoint(device, 'regenerateInvite');
+    device.api.setHandler('regenerateInvite', buildUnavailableResponse);
     await enableSwitch('Also regenerate the code');
     await pressControl('Remove');
     await screen.findByText(/the old one may still work/);
@@ -131,7 +141,7 @@ describe('the waiting list', () => {
 
   async function addLateRequest(device) {
     device.serverData.members = [buildPendingMember('Miriam'), ...members];
-    await emitMembershipFrame(device);
+    await emitLiveUpdate(device, 'memberships');
     await screen.findByText('Miriam');
   }
 
@@ -148,7 +158,8 @@ describe('the waiting list', () => {
   });
 
   it('reports a failed approval', async () => {
-    failEndpoint(await openWaitingList(members), 'approveMembers');
+    const { api } = await openWaitingList(members);
+    api.setHandler('approveMembers', buildUnavailableResponse);
 
     await pressControl('Approve Ruth');
 

@@ -1,31 +1,25 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { chooseSheetAction } from '../../../../testUtils/authoringScreens';
-import { buildStory } from '../../../../testUtils/factories';
+import { buildUnavailableResponse } from '../../../../testUtils/createFakeApi';
+import { emitLiveUpdate } from '../../../../testUtils/deviceEvents';
 import {
+  buildActivityItem,
+  buildStory,
+  NOTE,
+} from '../../../../testUtils/factories';
+import { addActivityHandlers } from '../../../../testUtils/goerHandlers';
+import { renderGoerApp } from '../../../../testUtils/goerScreens';
+import {
+  chooseSheetAction,
   enterText,
   openTab,
   pressControl,
 } from '../../../../testUtils/renderApp';
-import {
-  addActivityHandlers,
-  buildActivityItem,
-  failActivityRequests,
-  renderGoerApp,
-} from '../../../../testUtils/teamScreens';
-
-const NOTE = 'Praying for the clinic';
 
 async function openActivity(activityItems, options) {
   const device = await renderGoerApp({ activityItems, ...options });
   await openTab('Prayers');
   return device;
-}
-
-function emitLiveUpdate({ services }, topic) {
-  return act(async () =>
-    services.webSockets.getLatest().emitMessage({ topic }),
-  );
 }
 
 describe('rows', () => {
@@ -61,7 +55,7 @@ describe('rows', () => {
   it('stay when a refetch fails', async () => {
     const device = await openActivity([buildActivityItem({ note: NOTE })]);
     await screen.findByText(NOTE);
-    failActivityRequests(device);
+    device.api.setHandler('listActivity', buildUnavailableResponse);
 
     await emitLiveUpdate(device, 'activity');
 
@@ -122,7 +116,7 @@ describe('paging', () => {
   });
 
   it('adds the next page when Retry follows its failure', async () => {
-    failActivityRequests(device);
+    device.api.setHandler('listActivity', buildUnavailableResponse);
     await scrollToEnd();
     await screen.findByText("Earlier prayers didn't load");
     addActivityHandlers(device);

@@ -8,7 +8,7 @@ import {
   NOT_ACTIVE_MESSAGE,
   PREVIEW_MESSAGE,
   renderJoinScreen,
-} from '../../../../testUtils/join';
+} from '../../../../testUtils/joinScreens';
 import {
   enterText,
   findTab,
@@ -86,6 +86,7 @@ it('turns the torch on', async () => {
 
 it('unmounts the camera as soon as the screen loses focus', async () => {
   await openScanner();
+  await screen.findByTestId('qr-scanner');
 
   await pressControl('Type the code');
 

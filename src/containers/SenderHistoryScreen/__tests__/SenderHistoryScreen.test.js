@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildErrorResponse } from '../../../../testUtils/createFakeApi';
-import { buildMember } from '../../../../testUtils/invites';
-import { pressControl } from '../../../../testUtils/renderApp';
 import {
   buildActivityItem,
+  buildMember,
   MEMBERSHIP_ID,
-  renderGoerApp,
-} from '../../../../testUtils/teamScreens';
+} from '../../../../testUtils/factories';
+import { openMembers, renderGoerApp } from '../../../../testUtils/goerScreens';
+import { pressControl } from '../../../../testUtils/renderApp';
 
 const queryRemoveButton = () =>
   screen.queryByRole('button', { name: 'Remove from team' });
@@ -54,8 +54,7 @@ it('offers to remove a sender who has left', async () => {
 });
 
 it('offers to remove a sender who never prayed', async () => {
-  await renderGoerApp();
-  await pressControl('Members');
+  await openMembers();
 
   await pressControl(/^Ruth/);
 

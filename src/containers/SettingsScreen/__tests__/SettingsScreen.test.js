@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { buildErrorResponse } from '../../../../testUtils/createFakeApi';
+import { buildUnavailableResponse } from '../../../../testUtils/createFakeApi';
+import { advanceTimers } from '../../../../testUtils/deviceEvents';
 import {
   buildPrayerEvent,
   buildProfile,
@@ -100,9 +101,7 @@ describe('Delete account', () => {
 
   it('shows a failure in the confirmation sheet', async () => {
     const { api } = await renderSettings();
-    api.setHandler('deleteAccount', () =>
-      buildErrorResponse(503, 'service_unavailable'),
-    );
+    api.setHandler('deleteAccount', buildUnavailableResponse);
     await pressControl('Delete account');
     await pressControl('Delete my account');
 
@@ -125,8 +124,7 @@ describe('the profile', () => {
     await pressControl('Edit profile');
   });
 
-  const listUpdates = () =>
-    device.api.getRequests('updateProfile').map(({ body }) => body);
+  const listUpdates = () => device.api.getRequestBodies('updateProfile');
 
   async function saveProfile() {
     await pressControl('Save');
@@ -180,7 +178,7 @@ describe('the profile', () => {
 
     await pressControl('Back');
     await pressControl('Discard changes');
-    await act(() => jest.advanceTimersByTimeAsync(1000));
+    await advanceTimers(1000);
 
     const { signal } = device.services.uploader.getLatest().request;
     expect(signal.aborted).toBe(true);

@@ -1,16 +1,15 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { buildErrorResponse } from '../../../../testUtils/createFakeApi';
 import {
   buildGoerData,
   buildGuidedDrafts,
-} from '../../../../testUtils/authoring';
+  buildStory,
+  UPLOAD_RESPONSE,
+} from '../../../../testUtils/factories';
+import { openGoerScreen } from '../../../../testUtils/goerScreens';
 import {
   chooseSheetAction,
-  openGoerScreen,
-} from '../../../../testUtils/authoringScreens';
-import { buildErrorResponse } from '../../../../testUtils/createFakeApi';
-import { buildStory } from '../../../../testUtils/factories';
-import {
   enterText,
   findTab,
   openTab,
@@ -139,6 +138,21 @@ describe('the story editor', () => {
     expect(serverData.stories.at(-1)).toMatchObject({
       title: 'Market day',
       status: 'draft',
+    });
+  });
+
+  it('uploads a chosen photo as the cover image', async () => {
+    const { serverData, services } = await openFirstGuidedDraft();
+    services.uploader.setHandler(() => UPLOAD_RESPONSE);
+    await pressControl('Add a photo');
+    await chooseSheetAction('Choose a photo');
+
+    await pressControl('Save draft');
+
+    await screen.findByText('Draft saved');
+    expect(serverData.stories[0]).toMatchObject({
+      coverKey: UPLOAD_RESPONSE.body.key,
+      mediaKey: null,
     });
   });
 

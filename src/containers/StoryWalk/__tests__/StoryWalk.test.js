@@ -7,22 +7,22 @@ import {
 } from 'react-native-gesture-handler/jest-utils';
 
 import { buildLocalVideo } from '../../../../dev/app/fakes/buildLocalMedia';
-import { pickVideo, writeUpdate } from '../../../../testUtils/authoringScreens';
+import { actUntilIdle } from '../../../../testUtils/deviceEvents';
+import { buildUpdate } from '../../../../testUtils/factories';
+import { pickVideo, writeUpdate } from '../../../../testUtils/goerScreens';
 import { pressControl } from '../../../../testUtils/renderApp';
 import {
-  actUntilIdle,
-  buildUpdate,
-  renderCovers,
+  renderSenderApp,
   STARTERS,
   TEAM_COVER_NAME,
-} from '../../../../testUtils/storyWalk';
+} from '../../../../testUtils/senderScreens';
 
 const [STORY] = STARTERS;
 
 let device;
 
 async function openWalk(story) {
-  device = await renderCovers({ stories: [story] });
+  device = await renderSenderApp({ stories: [story] });
   await pressControl(TEAM_COVER_NAME);
 }
 

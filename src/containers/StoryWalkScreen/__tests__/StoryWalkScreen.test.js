@@ -1,19 +1,18 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { buildTeam } from '../../../../testUtils/factories';
+import { refreshWithServerData } from '../../../../testUtils/deviceEvents';
+import { buildTeam, buildUpdate, NOTE } from '../../../../testUtils/factories';
 import {
   enterText,
   pressControl,
   reopenApp,
 } from '../../../../testUtils/renderApp';
 import {
-  buildUpdate,
-  NOTE,
   openPrayerStep,
-  refreshWithServerData,
-  renderCovers,
+  renderSenderApp,
   STARTERS,
-} from '../../../../testUtils/storyWalk';
+} from '../../../../testUtils/senderScreens';
+import { toastShown } from '../../../reducers/toast';
 import { DraftNoteField } from '../DraftNoteField';
 
 let device;
@@ -25,13 +24,22 @@ const listHostElements = (root) =>
 
 async function listSentEvents() {
   await act(device.waitUntilIdle);
-  return device.api.getRequests('createPrayerEvent').map(({ body }) => body);
+  return device.api.getRequestBodies('createPrayerEvent');
 }
 
 beforeEach(async () => {
-  device = await renderCovers();
+  device = await renderSenderApp();
   await openPrayerStep();
   await enterText('Note', NOTE);
+});
+
+it('dismisses a toast from the previous screen', async () => {
+  await pressControl('Close');
+  await act(async () => device.store.dispatch(toastShown({ title: 'Joined' })));
+
+  await openPrayerStep();
+
+  expect(screen.queryByText('Joined')).not.toBeOnTheScreen();
 });
 
 describe('the note', () => {

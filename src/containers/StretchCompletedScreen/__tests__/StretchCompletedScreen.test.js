@@ -1,18 +1,25 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildStretch, buildTeam } from '../../../../testUtils/factories';
+import {
+  actUntilIdle,
+  setNow,
+  waitUntilSettled,
+} from '../../../../testUtils/deviceEvents';
+import {
+  buildPrayerEvents,
+  buildStretch,
+  buildTeam,
+} from '../../../../testUtils/factories';
 import {
   findTab,
   pressControl,
   reopenApp,
 } from '../../../../testUtils/renderApp';
 import {
-  buildPrayerEvents,
-  changeDevice,
   renderActiveStretch,
   renderSenderApp,
-  setNow,
-} from '../../../../testUtils/stretchScreens';
+  STARTERS,
+} from '../../../../testUtils/senderScreens';
 
 const DAY_AFTER_END = '2027-03-08T07:00Z';
 
@@ -45,6 +52,7 @@ it('does not return after the app was quit while it showed', async () => {
   await screen.findByText('Thank you');
 
   await reopenApp(device);
+  await waitUntilSettled();
 
   expect(await findTab('Covers')).toBeOnTheScreen();
   expect(screen.queryByText('Thank you')).toBeNull();
@@ -52,7 +60,7 @@ it('does not return after the app was quit while it showed', async () => {
 
 it('shows at the next launch when the stretch completed in the background', async () => {
   const device = await renderActiveStretch();
-  await changeDevice(device, ({ appState }) => appState.setForeground(false));
+  await actUntilIdle(device, ({ appState }) => appState.setForeground(false));
   await setNow(device, DAY_AFTER_END);
 
   await reopenApp(device, () => device.services.appState.setForeground(true));
@@ -60,15 +68,23 @@ it('shows at the next launch when the stretch completed in the background', asyn
   expect(await screen.findByText('Thank you')).toBeOnTheScreen();
 });
 
-it('waits until an open walk has closed', async () => {
-  const device = await renderActiveStretch();
-  await pressControl('Pray now');
+describe('a stretch that completes during a walk', () => {
+  beforeEach(async () => {
+    const device = await renderActiveStretch();
+    await pressControl('Pray now');
+    await setNow(device, DAY_AFTER_END);
+    await waitUntilSettled();
+  });
 
-  await setNow(device, DAY_AFTER_END);
-  expect(screen.queryByText('Thank you')).toBeNull();
-  await pressControl('Close');
+  it('does not interrupt the walk', () => {
+    expect(screen.getByText(STARTERS[0].steps[0])).toBeOnTheScreen();
+  });
 
-  expect(await screen.findByText('Thank you')).toBeOnTheScreen();
+  it('is acknowledged once the walk has closed', async () => {
+    await pressControl('Close');
+
+    expect(await screen.findByText('Thank you')).toBeOnTheScreen();
+  });
 });
 
 it('does not cover the walk that a notification tap opens', async () => {
@@ -79,15 +95,16 @@ it('does not cover the walk that a notification tap opens', async () => {
       buildStretch({ teamId: 'team-2' }),
     ],
   });
-  await changeDevice(device, ({ appState }) => appState.setForeground(false));
+  await actUntilIdle(device, ({ appState }) => appState.setForeground(false));
   await setNow(device, '2027-03-08T08:00Z');
 
-  await changeDevice(device, async ({ appState, notifications }) => {
+  await actUntilIdle(device, async ({ appState, notifications }) => {
     appState.setForeground(true);
     await notifications.pressNotification(notifications.deliveries.at(-1).id);
   });
+  await waitUntilSettled();
 
-  expect(await screen.findByText('I am a midwife.')).toBeOnTheScreen();
+  expect(screen.getByText(STARTERS[0].steps[0])).toBeOnTheScreen();
 });
 
 it("shows the next team's thanks after the first", async () => {

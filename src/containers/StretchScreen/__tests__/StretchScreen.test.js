@@ -1,17 +1,23 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildStretch } from '../../../../testUtils/factories';
-import { findTab, pressControl } from '../../../../testUtils/renderApp';
+import {
+  actUntilIdle,
+  waitUntilSettled,
+} from '../../../../testUtils/deviceEvents';
 import {
   buildPrayerEvents,
-  changeDevice,
+  buildStretch,
+} from '../../../../testUtils/factories';
+import {
+  findTab,
   pickTime,
-  renderActiveStretch,
-} from '../../../../testUtils/stretchScreens';
+  pressControl,
+} from '../../../../testUtils/renderApp';
+import { renderActiveStretch } from '../../../../testUtils/senderScreens';
 import { refreshAllData } from '../../../actions/sync';
 
 function changeNotificationSetting(device, change) {
-  return changeDevice(device, ({ appState, notifications }) => {
+  return actUntilIdle(device, ({ appState, notifications }) => {
     appState.setForeground(false);
     change(notifications);
     appState.setForeground(true);
@@ -68,7 +74,7 @@ describe('changes', () => {
 
   it('says that an offline change is saved on the phone', async () => {
     const device = await renderActiveStretch();
-    await changeDevice(device, ({ network }) => network.setOnline(false));
+    await actUntilIdle(device, ({ network }) => network.setOnline(false));
 
     await pickTime('Reminder time', '19:30');
 
@@ -89,6 +95,7 @@ describe('changes', () => {
     await pressControl('End early');
 
     await pressControl('Keep my stretch');
+    await waitUntilSettled();
 
     expect(services.notifications.getScheduled()).toHaveLength(7);
   });
@@ -97,7 +104,7 @@ describe('changes', () => {
     const device = await renderActiveStretch();
     device.serverData.teams = [];
 
-    await changeDevice(device, () => device.store.dispatch(refreshAllData()));
+    await actUntilIdle(device, () => device.store.dispatch(refreshAllData()));
 
     expect(await findTab('Covers')).toBeOnTheScreen();
   });

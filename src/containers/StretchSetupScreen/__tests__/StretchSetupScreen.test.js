@@ -1,11 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { pressControl } from '../../../../testUtils/renderApp';
-import {
-  buildPrayerEvents,
-  pickTime,
-  renderStretchSetup,
-} from '../../../../testUtils/stretchScreens';
+import { buildPrayerEvents } from '../../../../testUtils/factories';
+import { pickTime, pressControl } from '../../../../testUtils/renderApp';
+import { renderStretchSetup } from '../../../../testUtils/senderScreens';
 
 const AFTER_REMINDER_TIME = { now: '2027-03-01T09:00Z' };
 const AFTER_PRAYER = { prayerEvents: buildPrayerEvents(['2027-03-01']) };

@@ -1,18 +1,18 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildGuidedDrafts } from '../../../../testUtils/authoring';
-import { buildMember } from '../../../../testUtils/invites';
+import { buildUnavailableResponse } from '../../../../testUtils/createFakeApi';
+import {
+  buildActivityItem,
+  buildGuidedDrafts,
+  buildMember,
+} from '../../../../testUtils/factories';
+import { addActivityHandlers } from '../../../../testUtils/goerHandlers';
+import { renderGoerApp } from '../../../../testUtils/goerScreens';
 import {
   enterText,
   pressControl,
   reopenApp,
 } from '../../../../testUtils/renderApp';
-import {
-  addActivityHandlers,
-  buildActivityItem,
-  failActivityRequests,
-  renderGoerApp,
-} from '../../../../testUtils/teamScreens';
 
 describe('the week', () => {
   const summary = {
@@ -50,7 +50,8 @@ describe('the week', () => {
   it('loads when Retry follows a failure', async () => {
     const device = await renderGoerApp({
       activityItems: [buildActivityItem()],
-      arrange: failActivityRequests,
+      arrange: ({ api }) =>
+        api.setHandler('listActivity', buildUnavailableResponse),
     });
     await screen.findByText("Your prayers didn't load");
     addActivityHandlers(device);

@@ -1,17 +1,18 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { buildLocalVideo } from '../../../../dev/app/fakes/buildLocalMedia';
-import { addStoryHandlers } from '../../../../testUtils/authoring';
+import { buildUnavailableResponse } from '../../../../testUtils/createFakeApi';
+import { advanceTimers } from '../../../../testUtils/deviceEvents';
+import { buildStory } from '../../../../testUtils/factories';
+import { addStoryHandlers } from '../../../../testUtils/goerHandlers';
 import {
   chooseMediaSource,
-  chooseSheetAction,
   openGoerScreen,
   pickVideo,
   writeUpdate,
-} from '../../../../testUtils/authoringScreens';
-import { buildErrorResponse } from '../../../../testUtils/createFakeApi';
-import { buildStory } from '../../../../testUtils/factories';
+} from '../../../../testUtils/goerScreens';
 import {
+  chooseSheetAction,
   enterText,
   pressControl,
   reopenApp,
@@ -120,9 +121,7 @@ describe('posting', () => {
 
   it('sends the same id on a second attempt', async () => {
     const device = await writeUpdate();
-    device.api.setHandler('createStory', () =>
-      buildErrorResponse(503, 'service_unavailable'),
-    );
+    device.api.setHandler('createStory', buildUnavailableResponse);
     await pressControl('Post');
     await screen.findByText(/can't do that right now/);
     addStoryHandlers(device);
@@ -150,7 +149,7 @@ describe('the recorder', () => {
     await openRecorder();
     await pressControl('Start recording');
 
-    await act(() => jest.advanceTimersByTimeAsync(3000));
+    await advanceTimers(3000);
 
     expect(screen.getByText('0:57 left')).toBeOnTheScreen();
   });
@@ -163,6 +162,34 @@ describe('the recorder', () => {
     await act(async () => links.emitUrl('alongside://join#K7MQ4XRA'));
 
     expect(saveFile).toHaveBeenCalledTimes(1);
+  });
+
+  it('flips to the front camera', async () => {
+    await openRecorder();
+
+    await pressControl('Flip camera');
+
+    expect(screen.getByTestId('video-recorder')).toHaveProp('facing', 'front');
+  });
+
+  it('explains a camera that does not start', async () => {
+    const { camera } = await openRecorder();
+
+    await act(async () => camera.setUnavailable());
+
+    expect(screen.getByText(/Another app may be using it/)).toBeOnTheScreen();
+  });
+
+  it('starts an unavailable camera again on Retry', async () => {
+    const { camera } = await openRecorder();
+    await act(async () => camera.setUnavailable());
+    camera.setUnavailable(false);
+
+    await pressControl('Retry');
+
+    expect(
+      screen.getByRole('button', { name: 'Start recording' }),
+    ).toBeEnabled();
   });
 
   it('explains a denied camera', async () => {

@@ -2,6 +2,10 @@ import { act, screen } from '@testing-library/react-native';
 
 import { buildErrorResponse } from '../../../../testUtils/createFakeApi';
 import {
+  advanceTimers,
+  waitUntilSettled,
+} from '../../../../testUtils/deviceEvents';
+import {
   enterText,
   pressControl,
   renderApp,
@@ -34,6 +38,7 @@ describe('Welcome', () => {
     services.identity.setNextCredential(null);
 
     await pressControl('Continue with Google');
+    await waitUntilSettled();
 
     expect(screen.queryByRole('alert')).toBeNull();
     expect(api.getRequests('signInWithProvider')).toEqual([]);
@@ -155,7 +160,7 @@ describe('the number screen', () => {
   it('sends the same number on Retry after the 15 s timeout', async () => {
     device.api.setHandler('verifySignInEmail', () => new Promise(() => {}));
     await enterText(CODE_LABEL, '482193');
-    await act(() => jest.advanceTimersByTimeAsync(15_000));
+    await advanceTimers(15_000);
 
     await pressControl('Retry');
 
@@ -175,6 +180,7 @@ describe('the number screen', () => {
     await pressControl('Use another address');
 
     await reopenApp(device);
+    await waitUntilSettled();
 
     expect(await findWelcome()).toBeOnTheScreen();
   });

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildErrorResponse } from './createFakeApi';
 import { buildProfile, buildStory, buildTeam } from './factories';
@@ -14,12 +14,6 @@ export const NEW_PROFILE = buildProfile({
   displayName: null,
   hasMembershipHistory: false,
 });
-
-const TEAM_COVER_QUERY = ['button', { name: /^Highland Clinic/ }];
-
-export const findTeamCover = () => screen.findByRole(...TEAM_COVER_QUERY);
-
-export const queryTeamCover = () => screen.queryByRole(...TEAM_COVER_QUERY);
 
 export const buildNotActiveResponse = () =>
   buildErrorResponse(404, 'invite_code_not_active');
@@ -79,10 +73,6 @@ export async function renderJoinScreen(options) {
   await pressControl('Join');
   await screen.findByLabelText('Invite code');
   return device;
-}
-
-export function openLink({ services }, url) {
-  return act(async () => services.links.emitUrl(url));
 }
 
 export const listLookedUpCodes = ({ api }) =>
