@@ -5,11 +5,14 @@
 
 from uuid import UUID
 
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from alongside.errors import ErrorCode, UnauthorizedError
 from alongside.models.team import Team
 from alongside.models.user import User, UserSession
+
+LOCK_USER_QUERY = select(User).where(User.id == bindparam("id")).with_for_update(key_share=True)
 
 
 async def lock_team(session: AsyncSession, team_id: UUID) -> Team:
@@ -19,7 +22,7 @@ async def lock_team(session: AsyncSession, team_id: UUID) -> Team:
 
 async def lock_user(session: AsyncSession, user_id: UUID) -> User:
     """Serialize a user's writes with each other and with account deletion."""
-    user = await session.get(User, user_id, with_for_update={"key_share": True})
+    user = await session.scalar(LOCK_USER_QUERY, {"id": user_id})
     if user is None or user.deletion_requested_at is not None:
         raise UnauthorizedError(ErrorCode.INVALID_SESSION, f"user_id={user_id} is deleted")
     return user

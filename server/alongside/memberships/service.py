@@ -29,7 +29,8 @@ APPROVE = Transition([MembershipStatus.PENDING], MembershipStatus.ACTIVE)
 REMOVE = Transition([*CURRENT_STATUSES, MembershipStatus.LEFT], MembershipStatus.REMOVED)
 ALLOW_BACK = Transition([MembershipStatus.REMOVED], MembershipStatus.LEFT)
 
-INSERT_MEMBERSHIP = insert(Membership)
+# "raw" skips the bulk-insert processing that the ORM applies to a dictionary of parameters.
+INSERT_MEMBERSHIP = insert(Membership).execution_options(dml_strategy="raw")
 ADD_SENDER_STATEMENT = INSERT_MEMBERSHIP.on_conflict_do_update(
     index_elements=[Membership.user_id, Membership.team_id],
     set_={
