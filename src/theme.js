@@ -49,6 +49,8 @@ const dark = {
   error: '#FF9783',
   onError: '#3B0D05',
   errorContainer: '#3D1F1A',
+  // The lighter backdrop would give a teal screen the color of a dark sheet.
+  backdrop: '#000508C7',
 };
 
 const flow = {

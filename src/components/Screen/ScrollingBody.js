@@ -3,6 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
+  useKeyboardState,
 } from 'react-native-keyboard-controller';
 
 import { sizes, spacing } from '../../theme';
@@ -11,11 +12,12 @@ import { Footer } from './Footer';
 import { ScrollFade } from './ScrollFade';
 import { StatusBarBackdrop } from './StatusBarBackdrop';
 import { useStyles } from './styles';
+import { useScrollEdges } from './useScrollEdges';
 
 // The window height, at a font scale of 1, below which a pinned footer hides too much content.
 const MIN_HEIGHT_FOR_PINNED_FOOTER = 580;
-// Keeps the hint or error under the focused field visible.
-const FIELD_MESSAGE_HEIGHT = 48;
+// Keeps the hint or error under the focused field clear of the footer's fade.
+const FIELD_MESSAGE_HEIGHT = 64;
 
 export function ScrollingBody({
   hero,
@@ -31,17 +33,13 @@ export function ScrollingBody({
   const styles = useStyles();
   const { height, fontScale } = useWindowDimensions();
   const [footerHeight, setFooterHeight] = useState(sizes.button);
-  const [isScrolled, setIsScrolled] = useState(false);
+  const { isScrolled, hasContentBelow, scrollViewProps } = useScrollEdges();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const isFooterPinned =
     isFooterAlwaysPinned || height / fontScale >= MIN_HEIGHT_FOR_PINNED_FOOTER;
   const footerElement = footer && (
     <Footer bottomInset={bottomInset}>{footer}</Footer>
   );
-
-  // The offset is negative while iOS pulls the hero down.
-  function handleScroll({ nativeEvent }) {
-    setIsScrolled(Math.abs(nativeEvent.contentOffset.y) >= 1);
-  }
 
   return (
     <>
@@ -50,7 +48,7 @@ export function ScrollingBody({
         bottomOffset={footerHeight + FIELD_MESSAGE_HEIGHT}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
-        onScroll={hero ? handleScroll : undefined}
+        {...scrollViewProps}
         contentContainerStyle={[
           styles.scrollContent,
           !footer && { paddingBottom: bottomInset },
@@ -71,7 +69,12 @@ export function ScrollingBody({
             setFooterHeight(nativeEvent.layout.height - bottomInset)
           }
         >
-          {hasFades && <ScrollFade edge="bottom" />}
+          {hasFades && (
+            <ScrollFade
+              edge="bottom"
+              isExtended={hasContentBelow && !isKeyboardVisible}
+            />
+          )}
           {footerElement}
         </KeyboardStickyView>
       )}

@@ -34,9 +34,7 @@ export const useStyles = createStylesHook((colors) => ({
   },
   opaque: { backgroundColor: colors.background },
   fadeAnchor: { pointerEvents: 'none', zIndex: 1 },
-  // At each end of the scroll range, a fade covers only the content's padding.
-  topFade: { ...overlay, height: spacing.sm, top: 0 },
-  bottomFade: { ...overlay, bottom: 0, height: spacing.xl },
+  fade: overlay,
   statusBarBackdrop: { ...overlay, backgroundColor: colors.onAccent, top: 0 },
   cappedFooter: { flexGrow: 0, maxHeight: '35%' },
 }));

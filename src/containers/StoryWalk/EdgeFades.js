@@ -2,9 +2,9 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { View } from 'react-native';
 
 import { spacing } from '../../theme';
-import { buildFadeColors } from '../../utils/buildFadeColors';
 import { useColors } from '../../utils/hooks/useColors';
 
+import { buildFadeColors } from './buildFadeColors';
 import { useStyles } from './styles';
 
 // Over a white photo, the header's white text has a contrast of 4.5 from an opacity of 0.66.

@@ -1,12 +1,12 @@
 import Flag from 'lucide-react-native/icons/flag';
 import Heart from 'lucide-react-native/icons/heart';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDispatch, useSelector } from 'react-redux';
 
 import { IconButton } from '../../components/IconButton';
 import { selectNextStory } from '../../domain/storySelection';
-import { toastShown } from '../../reducers/toast';
+import { toastDismissed, toastShown } from '../../reducers/toast';
 import { selectIsOnline } from '../../selectors/device';
 import { selectTeamStories } from '../../selectors/stories';
 import { selectTeam } from '../../selectors/teams';
@@ -37,6 +37,11 @@ export function StoryWalkScreen({
   const [isReportOpen, setIsReportOpen] = useState(false);
   const { isSaved, submitPrayer } = usePrayerSubmission(teamId, storyId);
   const story = stories.find(({ id }) => id === storyId);
+
+  // A toast from the previous screen would cover the story.
+  useEffect(() => {
+    dispatch(toastDismissed());
+  }, [dispatch]);
 
   function finishWalk() {
     const messageKey = isOnline ? 'savedMessage' : 'savedOfflineMessage';

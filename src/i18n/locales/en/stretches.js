@@ -55,7 +55,7 @@ export const stretches = {
     noTeamMessage: "Join one with your goer's invite code.",
     join: 'Join',
     pendingTitle: 'Almost there',
-    pendingMessage: 'You can start a stretch once your goer lets you in.',
+    pendingMessage: 'You can start a stretch as soon as your goer lets you in.',
   },
   stretchSetup: {
     title: 'New stretch',
