@@ -55,6 +55,7 @@ const dark = {
 
 const flow = {
   ...dark,
+  backdrop: sharedColors.backdrop,
   primary: sharedColors.accent,
   onPrimary: sharedColors.onAccent,
   primaryContainer: '#083344',
