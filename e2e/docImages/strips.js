@@ -3,8 +3,8 @@ exports.STRIPS = {
   overview: {
     'walk/light/covers': 'Open a cover',
     'walk/light/story-walk': 'Know the work',
-    'walk/light/how-to-pray': 'Pray, and leave a note',
-    'stretches/light/your-stretch': 'Keep a stretch that ends',
+    'walk/light/how-to-pray': 'Pray and leave a note',
+    'stretches/light/your-stretch': 'Choose a stretch',
     'team/light/team-home': 'See who prayed',
   },
   'sign-in': {

@@ -1,6 +1,7 @@
 import { expect, test } from '@playwright/test';
 
 import { findAccessibilityViolations } from './accessibility';
+import { emitColorSchemeChange } from './colorScheme';
 import { getVisibleText } from './controls';
 import { scaleText } from './scaleText';
 import { SCREEN_VARIANTS } from './screenVariants';
@@ -21,8 +22,15 @@ function waitForRender(page) {
   }, RENDER_FRAME_COUNT);
 }
 
-async function applyVariant(page, { colorScheme, viewport, fontScale }) {
+async function applyColorScheme(page, colorScheme) {
   await page.emulateMedia({ colorScheme });
+  await waitForRender(page);
+  await emitColorSchemeChange(page);
+  await waitForRender(page);
+}
+
+async function applyVariant(page, { colorScheme, viewport, fontScale }) {
+  await applyColorScheme(page, colorScheme);
   await page.setViewportSize(viewport);
   // The server's pages have no `setFontScale`.
   await page.evaluate((scale) => window.setFontScale?.(scale), fontScale);
@@ -51,8 +59,7 @@ export async function captureScreen(page, name, expectedText) {
   await expect(getVisibleText(page, expectedText)).toBeVisible();
   // Light is last, because the test continues in it.
   for (const colorScheme of ['dark', 'light']) {
-    await page.emulateMedia({ colorScheme });
-    await waitForRender(page);
+    await applyColorScheme(page, colorScheme);
     const violations = await findAccessibilityViolations(page);
     expect.soft(violations, `axe on "${name}" (${colorScheme})`).toEqual([]);
   }

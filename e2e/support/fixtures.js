@@ -2,6 +2,7 @@ import { test as baseTest, expect } from '@playwright/test';
 
 import { startSession, waitForApp } from './app';
 import { Backend } from './Backend';
+import { shareMediaQueryLists } from './colorScheme';
 import { installOfflineSwitch } from './network';
 
 const METRO_SOCKET_PATTERN = /\/(hot|message)$/;
@@ -27,6 +28,7 @@ export const test = baseTest.extend({
         contexts.push(context);
         await context.addInitScript(setApiUrl, process.env.E2E_API_URL);
         await installOfflineSwitch(context);
+        await shareMediaQueryLists(context);
         // Under `npm run dev`, saving any file would otherwise reload the page during a test.
         await context.routeWebSocket(METRO_SOCKET_PATTERN, () => {});
 
