@@ -123,6 +123,8 @@ module.exports = defineConfig([
     },
   },
   { files: JEST_FILES, ...jestPlugin.configs['flat/recommended'] },
+  // Nothing imports a test, and the rule would traverse the whole app again for each one.
+  { files: ['**/*.{spec,test}.js'], rules: { 'import/no-cycle': 'off' } },
   {
     files: [
       '*.config.js',
