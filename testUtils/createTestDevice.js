@@ -40,7 +40,19 @@ export async function createTestDevice({
   };
   const fakes = createFakeServices({ now, timeZone, platform });
   const api = createFakeApi(fakes.network, createDefaultHandlers(serverData));
-  const services = { ...fakes, fetch: api.fetch };
+  const services = {
+    ...fakes,
+    fetch: api.fetch,
+    openWebSocket(url, token) {
+      const socket = fakes.openWebSocket(url, token);
+      Promise.resolve().then(() => {
+        if (!device.areWebSocketsBlocked && !socket.isClosed) {
+          socket.emitOpen();
+        }
+      });
+      return socket;
+    },
+  };
   if (isSignedIn) {
     await writeCredentials(services, {
       token: 'token-1',
@@ -53,6 +65,7 @@ export async function createTestDevice({
     serverData,
     services,
     store: null,
+    areWebSocketsBlocked: false,
 
     /** Resolves once the session is restored, without waiting for the network. */
     async launchApp() {

@@ -9,6 +9,7 @@ import { computeRetryDelayMs } from '../utils/computeRetryDelayMs';
 import { refreshAllData } from './sync';
 
 const INVALID_SESSION_CLOSE_CODE = 4401;
+const CONNECTION_TIMEOUT_MS = 2000;
 const MIN_REFETCH_INTERVAL_MS = 3000;
 
 // A changed membership also changes which stories and stretches the user has.
@@ -97,6 +98,25 @@ export function addLiveUpdateListeners(startListening) {
   startListening({
     actionCreator: liveConnectionOpened,
     effect: (action, { dispatch }) => dispatch(refreshAllData()),
+  });
+
+  // Some networks block WebSockets, so that refresh does not wait for one indefinitely.
+  startListening({
+    predicate: (action, state, previousState) =>
+      selectIsSessionLive(state) && !selectIsSessionLive(previousState),
+    async effect(
+      action,
+      { cancelActiveListeners, condition, dispatch, getState },
+    ) {
+      cancelActiveListeners();
+      const isOpen = await condition(
+        liveConnectionOpened.match,
+        CONNECTION_TIMEOUT_MS,
+      );
+      if (!isOpen && selectIsSessionLive(getState())) {
+        dispatch(refreshAllData());
+      }
+    },
   });
 
   startListening({

@@ -50,7 +50,7 @@ export function addSyncListeners(startListening) {
   startListening({
     predicate: (action, state, previousState) =>
       selectIsSessionLive(state) && !selectIsSessionLive(previousState),
-    effect: (action, { dispatch }) => dispatch(refreshAllData()),
+    effect: (action, { dispatch }) => dispatch(syncRequested()),
   });
 
   startListening({

@@ -109,6 +109,29 @@ describe('refresh', () => {
   });
 });
 
+describe('a return to the foreground', () => {
+  async function returnToForeground() {
+    device.services.appState.setForeground(false);
+    device.services.appState.setForeground(true);
+    await jest.advanceTimersByTimeAsync(2000);
+    await device.waitUntilIdle();
+  }
+
+  it.each([false, true])(
+    'refreshes once when areWebSocketsBlocked=%s',
+    async (areWebSocketsBlocked) => {
+      device.areWebSocketsBlocked = areWebSocketsBlocked;
+      const initialRequestCount = device.api.getRequests('listStories').length;
+
+      await returnToForeground();
+
+      expect(device.api.getRequests('listStories')).toHaveLength(
+        initialRequestCount + 1,
+      );
+    },
+  );
+});
+
 describe('the WebSocket', () => {
   const getSocket = () => device.services.webSockets.getLatest();
 
