@@ -80,7 +80,7 @@ const walk = {
 };
 
 /**
- * Every palette has the same keys. `light` and `dark` follow the system colour scheme. `flow`
+ * Every palette has the same keys. `light` and `dark` follow the system color scheme. `flow`
  * (one-purpose screens) and `walk` (the story walk) are the same in both schemes.
  */
 export const palettes = { light, dark, flow, walk };
@@ -156,7 +156,7 @@ export const sizes = {
   maxContentWidth: 560,
 };
 
-/** Fills a phone's width, and is a centred column on a tablet. */
+/** Fills a phone's width, and is a centered column on a tablet. */
 export const contentColumn = {
   alignSelf: 'center',
   maxWidth: sizes.maxContentWidth,

@@ -129,7 +129,7 @@ describe('a release build with the Firebase files', () => {
     ['claims the API host on iOS', ENTITLEMENTS, 'applinks:alongside.test'],
     ['permits the background task', INFO_PLIST, '<string>processing</string>'],
     [
-      'follows the system colour scheme',
+      'follows the system color scheme',
       INFO_PLIST,
       'UIUserInterfaceStyle</key><string>Automatic',
     ],

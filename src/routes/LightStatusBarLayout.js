@@ -5,7 +5,7 @@ function FocusedLightStatusBar() {
   return useIsFocused() ? <StatusBar style="light" /> : null;
 }
 
-/** The `layout` of a screen whose top edge is dark in both colour schemes. */
+/** The `layout` of a screen whose top edge is dark in both color schemes. */
 export function LightStatusBarLayout({ children }) {
   return (
     <>

@@ -1,4 +1,4 @@
-/* The colours are those of the app's src/theme.js. */
+/* The colors are those of the app's src/theme.js. */
 :root {
   color-scheme: light dark;
   --primary: #0b6a86;

@@ -36,7 +36,7 @@ async def test_delivery_that_overlaps_a_sign_out_reaches_the_other_senders(
     ("method", "path", "content"),
     [
         ("PATCH", "/me", {"json": {"displayName": "Mary"}}),
-        ("POST", "/teams", {"json": {"name": "Harbour School", "displayName": "Mary"}}),
+        ("POST", "/teams", {"json": {"name": "Harbor School", "displayName": "Mary"}}),
         ("POST", "/media?purpose=avatar", {"files": {"file": build_photo()}}),
     ],
 )

@@ -97,7 +97,7 @@ async def test_transparent_pixels_become_white(convert_file):
     assert open_image(await convert_file(photo, "full.jpg")).getpixel((0, 0)) == (255, 255, 255)
 
 
-async def test_colour_profile_is_applied_to_the_pixels(convert_file):
+async def test_color_profile_is_applied_to_the_pixels(convert_file):
     srgb_profile = ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes()
     red_blue_swapped_profile = (
         srgb_profile.replace(b"rXYZ", b"_XYZ").replace(b"bXYZ", b"rXYZ").replace(b"_XYZ", b"bXYZ")

@@ -100,7 +100,7 @@ async def test_purge_keeps_the_data_of_other_accounts(
     context, factory, purge_account, team, goer_values, sender_values
 ):
     other_account = await factory.create_sender(team, display_name="Tom")
-    await factory.create_team(other_account, name="Harbour School")
+    await factory.create_team(other_account, name="Harbor School")
 
     await purge_account(other_account)
 

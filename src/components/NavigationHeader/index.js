@@ -16,7 +16,7 @@ const MAX_TITLE_FONT_SCALE = 1.5;
 export function NavigationHeader({ title, onBack, onClose, action }) {
   const { t } = useTranslation();
   const hasLargeText = useHasLargeText();
-  // Equal side widths keep the title centred.
+  // Equal side widths keep the title centered.
   const [actionWidth, setActionWidth] = useState(0);
 
   return (

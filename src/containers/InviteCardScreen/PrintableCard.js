@@ -13,7 +13,7 @@ import { styles } from './styles';
 
 const STEP_KEYS = ['scan', 'install', 'join'];
 
-/** Ignores the phone's colour scheme and text size, because it is captured for other people. */
+/** Ignores the phone's color scheme and text size, because it is captured for other people. */
 export function PrintableCard({ ref, team, invite, includesNames }) {
   const { t } = useTranslation('invitation');
   const address = formatInviteAddress(invite.url);

@@ -22,7 +22,7 @@ export const styles = StyleSheet.create({
     gap: spacing.sm,
     justifyContent: 'space-between',
   },
-  // Reserves the size of an IconButton, so that the middle element stays centred without one.
+  // Reserves the size of an IconButton, so that the middle element stays centered without one.
   side: { height: sizes.touchTarget, width: sizes.touchTarget },
   countdown: { flexShrink: 1 },
   notices: { flexGrow: 1, gap: spacing.md, justifyContent: 'flex-end' },

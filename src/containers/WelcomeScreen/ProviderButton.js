@@ -13,7 +13,7 @@ import { styles } from './styles';
 
 const LOGOS_BY_PROVIDER = { apple, google };
 
-/** Not a Button, because Apple and Google prescribe the colours and the capitalization. */
+/** Not a Button, because Apple and Google prescribe the colors and the capitalization. */
 export function ProviderButton({ provider, isBusy, isDisabled, onPress }) {
   const { t } = useTranslation('welcome');
   const handlePress = useExclusiveCallback(onPress);

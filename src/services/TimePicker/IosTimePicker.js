@@ -10,7 +10,7 @@ import { TimePickerSheet } from './TimePickerSheet';
 
 const styles = StyleSheet.create({ spinner: { alignSelf: 'center' } });
 
-// The spinner follows the system's colour scheme and its 12- or 24-hour setting.
+// The spinner follows the system's color scheme and its 12- or 24-hour setting.
 function TimeSpinner({ value, onChange }) {
   return (
     <DateTimePicker

@@ -11,7 +11,7 @@
 <p>We, the operator of this service, can read what is stored. The <a href="/privacy">privacy page</a> says who else sees what.</p>
 
 <h2>What is not allowed</h2>
-<p>We don&rsquo;t tolerate objectionable content or abusive behaviour. That includes:</p>
+<p>We don&rsquo;t tolerate objectionable content or abusive behavior. That includes:</p>
 <ul>
   <li>Threats, harassment and hatred.</li>
   <li>Sexual or graphically violent content, and anything that exploits or endangers a child.</li>
