@@ -6,7 +6,7 @@ import { CACHED_RESOURCES, cacheInvalidated } from '../reducers/cache';
 import { selectIsSessionLive, selectToken } from '../selectors/session';
 import { computeRetryDelayMs } from '../utils/computeRetryDelayMs';
 
-import { refreshAllData } from './sync';
+import { hasSessionBecomeLive, refreshAllData } from './sync';
 
 const INVALID_SESSION_CLOSE_CODE = 4401;
 const CONNECTION_TIMEOUT_MS = 2000;
@@ -102,8 +102,7 @@ export function addLiveUpdateListeners(startListening) {
 
   // Some networks block WebSockets, so that refresh does not wait for one indefinitely.
   startListening({
-    predicate: (action, state, previousState) =>
-      selectIsSessionLive(state) && !selectIsSessionLive(previousState),
+    predicate: hasSessionBecomeLive,
     async effect(
       action,
       { cancelActiveListeners, condition, dispatch, getState },

@@ -46,10 +46,13 @@ export function refreshAllData() {
   };
 }
 
+export function hasSessionBecomeLive(action, state, previousState) {
+  return selectIsSessionLive(state) && !selectIsSessionLive(previousState);
+}
+
 export function addSyncListeners(startListening) {
   startListening({
-    predicate: (action, state, previousState) =>
-      selectIsSessionLive(state) && !selectIsSessionLive(previousState),
+    predicate: hasSessionBecomeLive,
     effect: (action, { dispatch }) => dispatch(syncRequested()),
   });
 
